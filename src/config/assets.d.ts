@@ -1,0 +1,10 @@
+/** Metro turns an imported asset into its numeric id in the asset registry. */
+declare module '*.webp' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.mp3' {
+  const asset: number;
+  export default asset;
+}
