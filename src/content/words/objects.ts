@@ -1,0 +1,28 @@
+import type { Localized } from '../../config/languages';
+
+export const objectNames = {
+  ball: { en: 'Ball', ru: 'Мяч' },
+  balloon: { en: 'Balloon', ru: 'Ша́рик' },
+  bed: { en: 'Bed', ru: 'Крова́ть' },
+  book: { en: 'Book', ru: 'Кни́га' },
+  camera: { en: 'Camera', ru: 'Фотоаппара́т' },
+  chair: { en: 'Chair', ru: 'Стул' },
+  clock: { en: 'Clock', ru: 'Часы́' },
+  cup: { en: 'Cup', ru: 'Ча́шка' },
+  door: { en: 'Door', ru: 'Дверь' },
+  dress: { en: 'Dress', ru: 'Пла́тье' },
+  hammer: { en: 'Hammer', ru: 'Молото́к' },
+  house: { en: 'House', ru: 'Дом' },
+  jeans: { en: 'Jeans', ru: 'Джи́нсы' },
+  keyboard: { en: 'Keyboard', ru: 'Клавиату́ра' },
+  mobile_phone: { en: 'Cell phone', ru: 'Моби́льный телефо́н' },
+  saw: { en: 'Saw', ru: 'Пила́' },
+  screwdriver: { en: 'Screwdriver', ru: 'Отвёртка' },
+  spoon: { en: 'Spoon', ru: 'Ло́жка' },
+  t_shirt: { en: 'T-shirt', ru: 'Футбо́лка' },
+  tap: { en: 'Faucet', ru: 'Кран' },
+  teapot: { en: 'Teapot', ru: 'Ча́йник' },
+  teddy_bear: { en: 'Teddy bear', ru: 'Ми́шка' },
+  telephone: { en: 'Telephone', ru: 'Телефо́н' },
+  umbrella: { en: 'Umbrella', ru: 'Зонт' },
+} satisfies Record<string, Localized>;
