@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@scure',
+  'p-timeout',
   'react-error-boundary',
   'react-native[^/]*',
 ];
