@@ -48,7 +48,7 @@ export const feelings: SectionDefinition = {
     }),
     createFindCard({
       wordId: 'feeling_calm',
-      distractorIds: ['feeling_angry', 'feeling_scared', 'feeling_silly'],
+      distractorIds: ['feeling_angry', 'feeling_scared', 'feeling_surprised'],
       prompt: { en: 'Who is calm?', ru: 'Кто споко́ен?' },
     }),
     createFindCard({
