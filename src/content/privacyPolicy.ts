@@ -10,16 +10,16 @@ export const privacyPolicy: { heading: Localized; body: Localized }[] = [
     },
   },
   {
-    heading: { en: 'What stays on this device', ru: 'Что хранится на устройстве' },
+    heading: { en: 'What your device stores', ru: 'Что хранится на устройстве' },
     body: {
-      en: 'The app saves your child’s progress, stickers and daily play time, your settings, the offer codes you enter and a record of your purchase. All of it stays on this device.',
-      ru: 'Приложение сохраняет прогресс ребёнка, наклейки, время игры по дням, настройки, введённые промокоды и отметку о покупке. Всё это остаётся на вашем устройстве.',
+      en: 'The app saves your child’s progress, stickers and daily play time, your settings, the offer codes you enter and a record of your purchase. All of it is kept on your device, not on a server.',
+      ru: 'Приложение сохраняет прогресс ребёнка, наклейки, время игры по дням, настройки, введённые промокоды и отметку о покупке. Всё это хранится на вашем устройстве, а не на сервере.',
     },
   },
   {
     heading: { en: 'Your voice recordings', ru: 'Записи вашего голоса' },
     body: {
-      en: 'The microphone is on only while you record the name of a card. Recordings never leave this device and are not included in backups.',
+      en: 'The microphone is on only while you record the name of a card. Recordings never leave your device and are not included in backups.',
       ru: 'Микрофон включается, только когда вы записываете название карточки. Записи никуда не отправляются и не попадают в резервные копии.',
     },
   },
