@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TukiCards</string>
+    <string name="app_name">Tuki Cards</string>
 </resources>

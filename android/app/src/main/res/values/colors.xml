@@ -1,0 +1,4 @@
+<resources>
+    <color name="primary">#5468D4</color>
+    <color name="splash_background">#BFE6FF</color>
+</resources>
