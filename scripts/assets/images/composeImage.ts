@@ -6,6 +6,8 @@ export interface VectorImage {
   svg: string;
   /** The output width. The height follows from the view box. */
   widthPx: number;
+  /** Whether to move the subject to the center. Noto aligns vehicles with the bottom edge. */
+  shouldCenter: boolean;
 }
 
 const PICTURE_VIEW_BOX = '-2 -2 132 132';
@@ -36,9 +38,9 @@ function readFlatMarkup(pictureId: string, color: string): string {
     <g filter="url(#flat-color)">${readClayMarkup(pictureId)}</g>`;
 }
 
-function createImage(markup: string, viewBox: string, widthPx: number): VectorImage {
+function createSquareImage(markup: string, viewBox: string, widthPx: number): VectorImage {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${markup}</svg>`;
-  return { svg, widthPx };
+  return { svg, widthPx, shouldCenter: true };
 }
 
 /** Returns the SVG document and the size of `assetId`, which has the form `<variant>/<pictureId>`. */
@@ -47,20 +49,20 @@ export function composeImage(assetId: string): VectorImage {
   switch (variant) {
     case 'pictures': {
       const widthPx = isListenCardImage(assetId) ? 1024 : 640;
-      return createImage(readClayMarkup(pictureId), PICTURE_VIEW_BOX, widthPx);
+      return createSquareImage(readClayMarkup(pictureId), PICTURE_VIEW_BOX, widthPx);
     }
     case 'icons':
-      return createImage(readClayMarkup(pictureId), PICTURE_VIEW_BOX, 288);
+      return createSquareImage(readClayMarkup(pictureId), PICTURE_VIEW_BOX, 288);
     case 'shadows':
-      return createImage(readFlatMarkup(pictureId, SHADOW_COLOR), PICTURE_VIEW_BOX, 640);
+      return createSquareImage(readFlatMarkup(pictureId, SHADOW_COLOR), PICTURE_VIEW_BOX, 640);
     case 'stickers':
-      return createImage(readStickerMarkup(pictureId), STICKER_VIEW_BOX, 640);
+      return createSquareImage(readStickerMarkup(pictureId), STICKER_VIEW_BOX, 640);
     case 'silhouettes':
-      return createImage(readFlatMarkup(pictureId, SILHOUETTE_COLOR), STICKER_VIEW_BOX, 320);
+      return createSquareImage(readFlatMarkup(pictureId, SILHOUETTE_COLOR), STICKER_VIEW_BOX, 320);
     case 'tuki':
-      return { svg: readSourceFile(`${assetId}.svg`), widthPx: 828 };
+      return { svg: readSourceFile(`${assetId}.svg`), widthPx: 828, shouldCenter: false };
     case 'scenes':
-      return { svg: readSourceFile(`${assetId}.svg`), widthPx: 2800 };
+      return { svg: readSourceFile(`${assetId}.svg`), widthPx: 2800, shouldCenter: false };
     default:
       throw new Error(`Unknown variant "${variant}" in image assetId "${assetId}"`);
   }

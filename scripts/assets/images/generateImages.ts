@@ -18,11 +18,17 @@ const IMAGES_PER_PROGRESS_LINE = 25;
 
 const outputDirectory = path.join(assetsDirectory, 'images');
 
-function renderWebp({ svg, widthPx }: VectorImage): Promise<Buffer> {
-  return sharp(Buffer.from(svg))
-    .resize({ width: widthPx })
-    .webp({ quality: WEBP_QUALITY, smartSubsample: true })
-    .toBuffer();
+async function renderWebp({ svg, widthPx, shouldCenter }: VectorImage): Promise<Buffer> {
+  const png = await sharp(Buffer.from(svg)).resize({ width: widthPx }).png().toBuffer();
+  const image = sharp(png);
+  if (shouldCenter) {
+    image.trim({ background: 'transparent', threshold: 0 }).resize(widthPx, widthPx, {
+      fit: 'contain',
+      withoutEnlargement: true,
+      background: 'transparent',
+    });
+  }
+  return image.webp({ quality: WEBP_QUALITY, smartSubsample: true }).toBuffer();
 }
 
 function renderImages(assetIds: string[]): Promise<RenderedImage[]> {
