@@ -1,9 +1,10 @@
 /** Builds and verifies the release JavaScript bundle of each platform. Needs no native SDK. */
 import { buildReleaseBundle } from './bundle/buildReleaseBundle';
+import type { ReleaseBundle } from './bundle/buildReleaseBundle';
 import { findBundleProblems } from './bundle/findBundleProblems';
 import { formatMegabytes, getTotalBytes, inspectBundle } from './bundle/inspectBundle';
 
-for (const platform of ['android', 'ios'] as const) {
+function verifyReleaseBundle(platform: ReleaseBundle['platform']): void {
   const report = inspectBundle(buildReleaseBundle(platform));
   console.log(
     `${platform}: ${formatMegabytes(getTotalBytes(report))} =`,
@@ -15,4 +16,13 @@ for (const platform of ['android', 'ios'] as const) {
     console.error(`${platform}: ${problem}`);
     process.exitCode = 1;
   }
+}
+
+try {
+  verifyReleaseBundle('android');
+  verifyReleaseBundle('ios');
+} catch (error) {
+  // Without a stack trace, so that the message of Metro or hermesc above it stays visible.
+  console.error(String(error));
+  process.exitCode = 1;
 }

@@ -52,7 +52,6 @@ export function buildReleaseBundle(platform: ReleaseBundle['platform']): Release
     '--reset-cache',
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${projectDirectory}`,
     `--assets-dest=${resourceDirectory}`,
   ]);
   runCommand(getHermescPath(), ['-emit-binary', '-O', '-w', '-out', bytecodePath, scriptPath]);

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { assetsDirectory } from '../paths';
 import type { ReleaseBundle } from './buildReleaseBundle';
 import {
-  convertToPosixPath,
   getAndroidResourcePath,
   getIosResourcePath,
+  getProjectRelativePath,
   listFilePaths,
   listMediaPaths,
 } from './mediaFiles';
@@ -29,7 +29,7 @@ export function inspectBundle(bundle: ReleaseBundle): BundleReport {
     bundle.platform === 'android' ? getAndroidResourcePath : getIosResourcePath;
 
   return {
-    modulePaths: sourceMap.sources.map(convertToPosixPath),
+    modulePaths: sourceMap.sources.map(getProjectRelativePath),
     missingMediaPaths: listMediaPaths().filter(
       mediaPath => !existsSync(path.join(bundle.resourceDirectory, getResourcePath(mediaPath))),
     ),

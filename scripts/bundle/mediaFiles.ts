@@ -13,8 +13,9 @@ export function listFilePaths(directory: string): string[] {
     .map(entry => path.join(entry.parentPath, entry.name));
 }
 
-export function convertToPosixPath(filePath: string): string {
-  return filePath.replaceAll(path.sep, '/');
+/** Uses forward slashes on every host. */
+export function getProjectRelativePath(absolutePath: string): string {
+  return path.relative(projectDirectory, absolutePath).replaceAll(path.sep, '/');
 }
 
 /** Returns the project-relative paths of every clip and picture. */
@@ -22,7 +23,7 @@ export function listMediaPaths(): string[] {
   return ['audio', 'images']
     .flatMap(directoryName => listFilePaths(path.join(assetsDirectory, directoryName)))
     .filter(filePath => /\.(mp3|webp)$/.test(filePath))
-    .map(filePath => convertToPosixPath(path.relative(projectDirectory, filePath)));
+    .map(getProjectRelativePath);
 }
 
 /** Maps `assets/audio/en/word_cat.mp3` to `raw/assets_audio_en_word_cat.mp3`. */
