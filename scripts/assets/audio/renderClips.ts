@@ -1,0 +1,41 @@
+import { availableParallelism } from 'node:os';
+import pMap, { pMapSkip } from 'p-map';
+import type { ClipCache } from './clipCache';
+import { renderBatch, type Clip, type ClipSource } from './rendering/renderBatch';
+
+/** Festival takes longer to load a voice than to speak a line, so one process serves a batch. */
+const BATCH_SIZE = 40;
+
+function splitIntoBatches(sources: ClipSource[]): ClipSource[][] {
+  return Array.from({ length: Math.ceil(sources.length / BATCH_SIZE) }, (_, index) =>
+    sources.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+/** Returns the clip of each source, rendering those that are not in `cache`. */
+export async function renderClips(sources: ClipSource[], cache: ClipCache): Promise<Clip[]> {
+  const options = { concurrency: availableParallelism() };
+  const uncachedSources = await pMap(
+    sources,
+    async source => ((await cache.hasClip(source)) ? pMapSkip : source),
+    options,
+  );
+  console.log(`Audio: ${sources.length} clips, ${uncachedSources.length} to render`);
+
+  let renderedCount = 0;
+  await pMap(
+    splitIntoBatches(uncachedSources),
+    async batch => {
+      await renderBatch(batch, cache.writeClip);
+      renderedCount += batch.length;
+      console.log(`Audio: rendered ${renderedCount} of ${uncachedSources.length}`);
+    },
+    options,
+  );
+
+  return pMap(
+    sources,
+    async source => ({ assetId: source.assetId, ...(await cache.readClip(source)) }),
+    options,
+  );
+}
