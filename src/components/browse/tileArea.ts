@@ -1,0 +1,20 @@
+import { clamp } from 'es-toolkit/math';
+import { spacing } from '../../config/theme';
+import type { Viewport } from '../../hooks/useViewport';
+import type { Size } from '../common/gridLayout';
+
+/** A window taller than this shows more and more of the ground below the tiles. */
+const COMPACT_HEIGHT = 540;
+
+/** Returns the area for tiles between a header of `headerHeight` and the scene's ground. */
+export function getTileArea({ width, height, scale }: Viewport, headerHeight: number): Size {
+  const groundHeight = clamp(
+    (height - COMPACT_HEIGHT) * 0.45,
+    spacing.screen,
+    Math.max(spacing.screen, height * 0.14),
+  );
+  return {
+    width: width - 2 * spacing.screen * scale * scale,
+    height: height - headerHeight - groundHeight,
+  };
+}

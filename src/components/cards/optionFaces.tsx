@@ -1,0 +1,45 @@
+import { range } from 'es-toolkit/math';
+import { colors, EDGE_HEIGHT } from '../../config/theme';
+import { getPictureAssetId } from '../../content/assetIds';
+import { Circle } from '../common/Circle';
+import { Grid } from '../common/Grid';
+import type { Size } from '../common/gridLayout';
+import { Picture } from '../common/Picture';
+import { GlyphText } from '../common/ThemedText';
+import type { OptionFace } from './OptionGrid';
+
+export function createPictureFace(wordId: string, label: string, cell: Size): OptionFace {
+  const size = Math.min(cell.width, cell.height - EDGE_HEIGHT) * 0.8;
+  return {
+    label,
+    isColored: false,
+    content: <Picture assetId={getPictureAssetId(wordId)} size={size} />,
+  };
+}
+
+/** Returns the face of a numeral or a letter, with `dotCount` dots beneath it. */
+export function createGlyphFace(text: string, cell: Size, dotCount: number = 0): OptionFace {
+  const fontSize = Math.min(
+    cell.height * (dotCount > 0 ? 0.46 : 0.54),
+    (cell.width * 1.15) / Math.max(2, text.length),
+  );
+  const dotSize = Math.min(cell.width, cell.height) * 0.115;
+  const content = (
+    <>
+      <GlyphText size={fontSize}>{text}</GlyphText>
+      {dotCount > 0 && (
+        <Grid columnCount={dotCount} gap={dotSize * 0.35}>
+          {range(dotCount).map(dotIndex => (
+            <Circle
+              key={dotIndex}
+              size={dotSize}
+              color={colors.text}
+              style={{ marginBottom: dotSize * 0.8 }}
+            />
+          ))}
+        </Grid>
+      )}
+    </>
+  );
+  return { label: text, isColored: true, content };
+}

@@ -1,0 +1,56 @@
+import { range } from 'es-toolkit/math';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNativeViews } from '../../services/nativeViewsContext';
+import { layoutStyles } from './layoutStyles';
+
+interface PageStripProps {
+  pageCount: number;
+  pageIndex: number;
+  /** Called when a swipe selects another page. */
+  onSwipe: (pageIndex: number) => void;
+  renderPage: (pageIndex: number) => ReactNode;
+}
+
+/** A pager that mounts at most three pages: the current one and, after it is shown, its neighbors. */
+export function PageStrip({
+  pageCount,
+  pageIndex,
+  onSwipe,
+  renderPage,
+}: PageStripProps): ReactElement {
+  const { Pager } = useNativeViews();
+  const deferredIndex = useDeferredValue<number | null>(pageIndex, null);
+
+  function isMounted(index: number): boolean {
+    if (deferredIndex === null || Math.abs(pageIndex - deferredIndex) > 1) {
+      return index === pageIndex;
+    }
+    return Math.abs(index - deferredIndex) <= 1;
+  }
+
+  function handlePageSelected(selectedIndex: number): void {
+    if (selectedIndex !== pageIndex) {
+      onSwipe(selectedIndex);
+    }
+  }
+
+  return (
+    <Pager key={pageCount} pageIndex={pageIndex} onPageSelected={handlePageSelected}>
+      {range(pageCount).map(index => (
+        <View
+          key={index}
+          collapsable={false}
+          aria-hidden={index !== pageIndex}
+          style={[layoutStyles.centeredFill, index !== pageIndex && styles.inactive]}
+        >
+          {isMounted(index) && renderPage(index)}
+        </View>
+      ))}
+    </Pager>
+  );
+}
+
+const styles = StyleSheet.create({
+  inactive: { pointerEvents: 'none' },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, EDGE_HEIGHT, radii, targetSizes } from '../../config/theme';
+import { useViewport } from '../../hooks/useViewport';
+import { Icon, type IconName } from './Icon';
+import { RaisedSurface } from './RaisedSurface';
+import { SpringPressable } from './SpringPressable';
+
+const TONES = {
+  white: { fill: colors.white, edgeColor: colors.whiteEdge, iconColor: colors.text },
+  primary: { fill: colors.primary, edgeColor: colors.primaryEdge, iconColor: colors.white },
+};
+
+interface RoundButtonProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  tone?: keyof typeof TONES;
+  isDisabled?: boolean;
+  testID?: string;
+}
+
+/** A child's navigation button. */
+export function RoundButton({
+  icon,
+  tone = 'white',
+  ...pressableProps
+}: RoundButtonProps): ReactElement {
+  const size = targetSizes.child * useViewport().scale;
+  const { fill, edgeColor, iconColor } = TONES[tone];
+  return (
+    <SpringPressable {...pressableProps} style={pressableProps.isDisabled && styles.disabled}>
+      <RaisedSurface
+        width={size}
+        height={size + EDGE_HEIGHT / 2}
+        radius={radii.pill}
+        fill={fill}
+        edgeColor={edgeColor}
+      >
+        <Icon name={icon} size={size * 0.48} color={iconColor} />
+      </RaisedSurface>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+});

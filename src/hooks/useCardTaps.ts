@@ -1,0 +1,88 @@
+import { durationsMs } from '../config/durations';
+import { useAppRuntime } from '../state/appRuntime';
+import { saveWrongTap } from '../state/recordActions';
+import {
+  getCountSequence,
+  getListenSequence,
+  getPraiseSequence,
+  getTryAgainSequence,
+} from '../voice/cardSequences';
+import type { ScreenAudio } from './useScreenAudio';
+import type { SectionPlay } from './useSectionPlay';
+
+export interface CardTaps {
+  tapPicture: () => void;
+  tapObject: (objectIndex: number) => void;
+  beginOptionTouch: (optionId: string) => void;
+  tapOption: (optionId: string) => void;
+}
+
+/** Returns the tap handlers of the current card. Each calls the player before it saves or renders. */
+export function useCardTaps(
+  { visit, completeCurrentCard, moveToCard }: SectionPlay,
+  playSequence: ScreenAudio['playSequence'],
+): CardTaps {
+  const { card, sessionStore, touchArbiter, dispatchEvent } = visit;
+  const { records, services, pickPraise } = useAppRuntime();
+
+  function isAcceptingTaps(): boolean {
+    const isInputGuarded =
+      visit.arrival === 'autoAdvance' &&
+      performance.now() - visit.arrivedAtMs < durationsMs.inputGuard;
+    return sessionStore.getState().phase === 'waiting' && !isInputGuarded;
+  }
+
+  function handlePlaybackEnd(): void {
+    dispatchEvent({ type: 'playbackEnded' });
+  }
+
+  function handleCorrectOption(): void {
+    const praise = pickPraise();
+    playSequence(getPraiseSequence(card, praise, records.getState()), handlePlaybackEnd);
+    dispatchEvent({ type: 'correctOptionTapped', praise });
+    completeCurrentCard();
+  }
+
+  function handleWrongOption(optionId: string): void {
+    playSequence(getTryAgainSequence(card, records.getState()), handlePlaybackEnd);
+    services.haptics.triggerLightImpact();
+    dispatchEvent({ type: 'wrongOptionTapped', optionId });
+    saveWrongTap(records, card.id);
+  }
+
+  return {
+    tapPicture() {
+      if (card.mode !== 'listen' || !isAcceptingTaps()) {
+        return;
+      }
+      playSequence(getListenSequence(card, records.getState()), () => {
+        completeCurrentCard();
+        moveToCard(card.order, 'manual');
+        handlePlaybackEnd();
+      });
+      dispatchEvent({ type: 'pictureTapped' });
+    },
+
+    tapObject(objectIndex) {
+      if (!isAcceptingTaps()) {
+        return;
+      }
+      dispatchEvent({ type: 'objectTapped', objectIndex });
+      const count = sessionStore.getState().countedIndexes.indexOf(objectIndex) + 1;
+      playSequence(getCountSequence(count, records.getState()));
+    },
+
+    beginOptionTouch: touchArbiter.beginTouch,
+
+    tapOption(optionId) {
+      if (!isAcceptingTaps() || !touchArbiter.claimAttempt(optionId)) {
+        return;
+      }
+      if (optionId === card.correctOptionId) {
+        handleCorrectOption();
+      } else {
+        handleWrongOption(optionId);
+      }
+    },
+  };
+}

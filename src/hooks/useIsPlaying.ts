@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import { useAppRuntime } from '../state/appRuntime';
+import type { Clip } from '../voice/clips';
+
+export function useIsPlaying(clipKind: Clip['kind']): boolean {
+  return useStore(useAppRuntime().playback.status, status => status.clipKind === clipKind);
+}

@@ -1,0 +1,29 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useAppRuntime } from '../state/appRuntime';
+import type { Clip } from '../voice/clips';
+import type { SequenceEndListener } from '../voice/playbackQueue';
+import { useIsScreenActive } from './useIsScreenActive';
+
+export interface ScreenAudio {
+  playSequence: (clips: Clip[], onEnd?: SequenceEndListener) => void;
+  stopSequence: () => void;
+}
+
+/** Plays sequences that stop when the screen becomes inactive or the component unmounts. */
+export function useScreenAudio(): ScreenAudio {
+  const { playback } = useAppRuntime();
+  const isActive = useIsScreenActive();
+  const cancelSequence = useRef<(() => void) | null>(null);
+
+  const playSequence = useCallback<ScreenAudio['playSequence']>(
+    (clips, onEnd) => {
+      cancelSequence.current = playback.playSequence(clips, onEnd);
+    },
+    [playback],
+  );
+  const stopSequence = useCallback(() => cancelSequence.current?.(), []);
+
+  useEffect(() => (isActive ? stopSequence : undefined), [isActive, stopSequence]);
+
+  return { playSequence, stopSequence };
+}

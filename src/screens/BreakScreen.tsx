@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChildHeader } from '../components/common/ChildHeader';
+import { ChildScreen } from '../components/common/ChildScreen';
+import { FittedText } from '../components/common/FittedText';
+import { GearButton } from '../components/common/GearButton';
+import { HomeButton } from '../components/common/HomeButton';
+import { layoutStyles } from '../components/common/layoutStyles';
+import { SleepingTuki } from '../components/limits/SleepingTuki';
+import { Starfield } from '../components/limits/Starfield';
+import { breakScene } from '../config/bandThemes';
+import type { ScreenProps } from '../config/routes';
+import { colors, fontSizes, spacing } from '../config/theme';
+import { phrases } from '../content/phrases';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { usePlayRedirect } from '../hooks/usePlayNavigation';
+import { useViewport } from '../hooks/useViewport';
+
+export function BreakScreen({ route }: ScreenProps<'Break'>): ReactElement {
+  const { t } = useTranslation();
+  const { width, height, isShort, scale } = useViewport();
+  usePlayRedirect('Break', route.params);
+  useAnnouncement(phrases.breakTime.audio);
+
+  const pictureSize = Math.min(width - 2 * spacing.screen, height * (isShort ? 0.7 : 0.48));
+  const textWidth = isShort ? width / 2 : width - 2 * spacing.screen;
+  const textScale = scale * scale;
+
+  return (
+    <ChildScreen scene={breakScene} isDark>
+      <Starfield width={width} height={height * (isShort ? 0.3 : 0.55)} />
+      <ChildHeader>
+        <HomeButton />
+        <GearButton isOnDarkScene />
+      </ChildHeader>
+      <View
+        testID="break-message"
+        style={[layoutStyles.centered, isShort && layoutStyles.horizontal]}
+      >
+        <SleepingTuki size={pictureSize} />
+        <View>
+          <FittedText
+            role="heading"
+            weight="black"
+            align="center"
+            color={colors.white}
+            size={fontSizes.headline * textScale}
+            width={textWidth}
+            height={58 * textScale}
+          >
+            {t('break.title')}
+          </FittedText>
+          <FittedText
+            align="center"
+            color={colors.nightText}
+            size={fontSizes.body * textScale}
+            width={textWidth}
+            height={30 * textScale}
+          >
+            {t('break.message')}
+          </FittedText>
+        </View>
+      </View>
+    </ChildScreen>
+  );
+}
