@@ -8,17 +8,21 @@ import type { Sound } from './soundTable';
 
 /** Replaces assets/audio with exactly `clips`, once all of them are written to disk. */
 export async function writeAudioFiles(clips: Clip[]): Promise<void> {
+  const outputDirectory = path.join(assetsDirectory, 'audio');
   const stagingDirectory = path.join(buildDirectory, 'audio-staging');
+  const nextDirectory = path.join(stagingDirectory, 'next');
+
   await rm(stagingDirectory, { recursive: true, force: true });
   for (const { assetId, mp3 } of clips) {
-    const filePath = path.join(stagingDirectory, `${assetId}.mp3`);
+    const filePath = path.join(nextDirectory, `${assetId}.mp3`);
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(filePath, mp3);
   }
 
-  const outputDirectory = path.join(assetsDirectory, 'audio');
-  await rm(outputDirectory, { recursive: true, force: true });
-  await rename(stagingDirectory, outputDirectory);
+  await mkdir(outputDirectory, { recursive: true });
+  await rename(outputDirectory, path.join(stagingDirectory, 'previous'));
+  await rename(nextDirectory, outputDirectory);
+  await rm(stagingDirectory, { recursive: true });
 }
 
 function getImportName(assetId: string): string {
