@@ -12,7 +12,7 @@ import {
   type Fixture,
 } from './recordBuilders';
 
-/** The files do not exist, so these recordings fall back to the narrator. */
+/** These recordings hold no audio, so they fall back to the narrator. */
 function createRecordings(recordedCards: Card[]): VoiceRecording[] {
   return uniqBy(recordedCards, card => card.wordId).map(({ id, wordId }) => ({
     cardId: id,

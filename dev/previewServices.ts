@@ -7,20 +7,24 @@ import { createStorageEntries } from './recordBuilders';
 import { createAudioPlayer } from './stand-ins/audioPlayer';
 import { createAudioRecorder } from './stand-ins/audioRecorder';
 import { createMicrophonePermission } from './stand-ins/microphonePermission';
-import { recordingFiles } from './stand-ins/recordingFiles';
+import { createRecordingFiles } from './stand-ins/recordingFiles';
 import { createStorage } from './stand-ins/storage';
 
 const STORE_LATENCY_MS = 500;
 
 export function createPreviewServices(options: PreviewOptions): AppServices {
   const deviceLanguage = options.language ?? (navigator.language.startsWith('ru') ? 'ru' : 'en');
-  const fixtureEntries =
-    options.fixture && createStorageEntries(createFixture(options.fixture), deviceLanguage);
+  const fixture = options.fixture && createFixture(options.fixture);
   return {
-    storage: createStorage(fixtureEntries, options.storage),
+    storage: createStorage(
+      fixture && createStorageEntries(fixture, deviceLanguage),
+      options.storage,
+    ),
     audioPlayer: createAudioPlayer(),
     audioRecorder: createAudioRecorder(options.microphone === 'busy'),
-    recordingFiles,
+    recordingFiles: createRecordingFiles(
+      fixture?.recordings?.map(({ fileName }) => fileName) ?? [],
+    ),
     microphonePermission: createMicrophonePermission(options.microphone),
     billing: createFakeBilling({ behavior: options.billing, latencyMs: STORE_LATENCY_MS }),
     network: { isOffline: async () => options.network === 'offline' || !navigator.onLine },

@@ -16,12 +16,18 @@ export async function readRecordingFile(fileName: string): Promise<Blob> {
   return response.blob();
 }
 
-export const recordingFiles: RecordingFiles = {
-  async listFileNames() {
-    const requests = await (await caches.open(CACHE_NAME)).keys();
-    return requests.map(request => new URL(request.url).pathname.slice(1));
-  },
-  async deleteFile(fileName) {
-    await (await caches.open(CACHE_NAME)).delete(`/${fileName}`);
-  },
-};
+/** `fixtureFileNames` are listed, but hold no audio. */
+export function createRecordingFiles(fixtureFileNames: string[]): RecordingFiles {
+  return {
+    async listFileNames() {
+      const requests = await (await caches.open(CACHE_NAME)).keys();
+      return [
+        ...fixtureFileNames,
+        ...requests.map(request => new URL(request.url).pathname.slice(1)),
+      ];
+    },
+    async deleteFile(fileName) {
+      await (await caches.open(CACHE_NAME)).delete(`/${fileName}`);
+    },
+  };
+}

@@ -29,14 +29,17 @@ export function BreakScreen({ route }: ScreenProps<'Break'>): ReactElement {
 
   return (
     <ChildScreen scene={breakScene} isDark>
-      <Starfield width={width} height={height * (isShort ? 0.3 : 0.55)} />
+      <Starfield width={width} height={height * (isShort ? 0.3 : 0.5)} />
       <ChildHeader>
         <HomeButton />
         <GearButton isOnDarkScene />
       </ChildHeader>
       <View
         testID="break-message"
-        style={[layoutStyles.centered, isShort && layoutStyles.horizontal]}
+        style={[
+          layoutStyles.centeredFill,
+          isShort ? layoutStyles.horizontal : { marginBottom: height * 0.2 },
+        ]}
       >
         <SleepingTuki size={pictureSize} />
         <View>

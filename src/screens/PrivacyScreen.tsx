@@ -33,7 +33,7 @@ export function PrivacyScreen(): ReactElement {
   }: CreditItem): ReactElement {
     const soundWord = words.find(word => word.id === title);
     return (
-      <View accessible style={styles.credit}>
+      <View accessible testID={`credit-${title}`} style={styles.credit}>
         <ThemedText size="caption">{`${t(`privacy.groups.${category}`)}: ${soundWord ? getText(soundWord.name) : title}`}</ThemedText>
         <MutedText>{[author, source, license, licenseUrl].filter(Boolean).join(' · ')}</MutedText>
       </View>

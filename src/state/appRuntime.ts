@@ -28,6 +28,8 @@ export async function loadAppRuntime(services: AppServices): Promise<AppRuntime>
   const records = await loadRecordStore(services.storage, writer, services.deviceLanguage);
   const playback = createPlaybackQueue(services.audioPlayer);
   const parentPass = createParentPass();
+  const recordingFlow = createRecordingFlow({ services, records, writer, playback });
+  await recordingFlow.pruneMissingRecordings();
   return {
     services,
     records,
@@ -35,7 +37,7 @@ export async function loadAppRuntime(services: AppServices): Promise<AppRuntime>
     playback,
     parentPass,
     purchaseFlow: createPurchaseFlow({ services, records, writer, parentPass }),
-    recordingFlow: createRecordingFlow({ services, records, writer, playback }),
+    recordingFlow,
     pickPraise: createPraisePicker(),
   };
 }

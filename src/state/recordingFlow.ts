@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { randomInt } from 'es-toolkit/math';
 import pTimeout from 'p-timeout';
 import { durationsMs } from '../config/durations';
@@ -24,6 +25,8 @@ export interface RecordingFlow {
   recordTake(card: Card, controls: TakeControls): Promise<TakeResult>;
   /** Rejects, and keeps the recording, when its file cannot be deleted. */
   deleteRecording(recording: VoiceRecording): Promise<void>;
+  /** Removes the records that have no file, as after a transfer to a new phone. */
+  pruneMissingRecordings(): Promise<void>;
 }
 
 interface RecordingDependencies {
@@ -106,6 +109,19 @@ export function createRecordingFlow({
       const take = previousTake.then(() => runTake(card, controls));
       previousTake = take;
       return take;
+    },
+    async pruneMissingRecordings() {
+      const listedRecordings = records.getState().recordings;
+      // An unreadable directory says nothing about its files, so a rejection removes no record.
+      const fileNames = await recordingFiles.listFileNames().catch(() => null);
+      const missingRecordings = listedRecordings.filter(
+        ({ fileName }) => fileNames?.includes(fileName) === false,
+      );
+      if (missingRecordings.length > 0) {
+        records.setState(({ recordings }) => ({
+          recordings: difference(recordings, missingRecordings),
+        }));
+      }
     },
     async deleteRecording({ wordId, fileName }) {
       await playback.stopPlayback();

@@ -11,7 +11,7 @@ import { BandTile } from './BandTile';
 
 const BAND_KINDS = ['age', 'math'] as const;
 const TILE_GAP = 11;
-const MAX_TILE_HEIGHT_RATIO = 1.45;
+const MAX_TILE_HEIGHT_RATIO = 1.52;
 const MAX_TILE_WIDTH_RATIO = 0.95;
 
 interface BandGridProps {

@@ -8,8 +8,12 @@ import { Picture } from '../common/Picture';
 import { GlyphText } from '../common/ThemedText';
 import type { OptionFace } from './OptionGrid';
 
+/** A picture fills more of a tile below this size, to stay recognizable. */
+const SMALL_TILE_SIDE = 130;
+
 export function createPictureFace(wordId: string, label: string, cell: Size): OptionFace {
-  const size = Math.min(cell.width, cell.height - EDGE_HEIGHT) * 0.8;
+  const side = Math.min(cell.width, cell.height - EDGE_HEIGHT);
+  const size = side * (side < SMALL_TILE_SIDE ? 0.9 : 0.82);
   return {
     label,
     isColored: false,
@@ -20,7 +24,7 @@ export function createPictureFace(wordId: string, label: string, cell: Size): Op
 /** Returns the face of a numeral or a letter, with `dotCount` dots beneath it. */
 export function createGlyphFace(text: string, cell: Size, dotCount: number = 0): OptionFace {
   const fontSize = Math.min(
-    cell.height * (dotCount > 0 ? 0.46 : 0.54),
+    cell.height * (dotCount > 0 ? 0.46 : 0.56),
     (cell.width * 1.15) / Math.max(2, text.length),
   );
   const dotSize = Math.min(cell.width, cell.height) * 0.115;

@@ -7,6 +7,7 @@ import { layoutStyles } from './layoutStyles';
 import { RoundButton } from './RoundButton';
 
 const MAX_PAGE_WIDTH = 940;
+const MAX_PAGE_HEIGHT_RATIO = 1.4;
 const WRIST_REST_MIN_HEIGHT = 700;
 
 interface PagedStageProps {
@@ -34,10 +35,9 @@ export function getPageSize(viewport: Viewport, usedHeight: number): Size {
   const sideMargin = spacing.screen * scale + (isWide ? arrowSpace + spacing.medium * scale : 0);
   const verticalMargins =
     getBottomMargin(viewport) + spacing.screen * scale + (isWide ? 0 : arrowSpace);
-  return {
-    width: Math.min(MAX_PAGE_WIDTH, width - 2 * sideMargin),
-    height: height - usedHeight - verticalMargins,
-  };
+  const pageWidth = Math.min(MAX_PAGE_WIDTH, width - 2 * sideMargin);
+  const freeHeight = height - usedHeight - verticalMargins;
+  return { width: pageWidth, height: Math.min(freeHeight, pageWidth * MAX_PAGE_HEIGHT_RATIO) };
 }
 
 /** Fills the rest of a screen with a pager and its arrows: below it, or beside it in a wide window. */

@@ -1,5 +1,7 @@
-import { maxBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+
+/** A grid with more columns is preferred while its cells reach this fraction of the largest size. */
+const SIZE_TOLERANCE = 0.9;
 
 export interface Size {
   width: number;
@@ -21,7 +23,11 @@ interface GridConstraints {
   maxCellSide?: number;
 }
 
-/** Returns the grid whose cells have the longest short side within `area`. */
+function getShortSide({ cell }: GridLayout): number {
+  return Math.min(cell.width, cell.height);
+}
+
+/** Returns the grid with about the largest cells that fit `area`. */
 export function fitGrid({
   cellCount,
   area,
@@ -40,9 +46,12 @@ export function fitGrid({
     return { columnCount, cell, gap };
   }
 
-  // Descending, so that a tie selects the most columns.
-  const layouts = range(cellCount, 0, -1).map(getLayout);
-  return maxBy(layouts, ({ cell }) => Math.min(cell.width, cell.height)) ?? getLayout(1);
+  const layouts = range(cellCount, 0, -1)
+    // At most one empty cell in the last row.
+    .filter(columnCount => Math.ceil(cellCount / columnCount) * columnCount - cellCount <= 1)
+    .map(getLayout);
+  const minShortSide = Math.max(...layouts.map(getShortSide)) * SIZE_TOLERANCE;
+  return layouts.find(layout => getShortSide(layout) >= minShortSide) ?? getLayout(1);
 }
 
 /** Returns the length of each of `partCount` parts of `length`, with `gap` between them. */

@@ -5,14 +5,14 @@ import { layoutStyles } from '../common/layoutStyles';
 import { GlyphText } from '../common/ThemedText';
 import { AnswerSlot } from './AnswerSlot';
 import type { MathPictureProps } from './mathPictureProps';
-import { QuantityTower } from './QuantityTower';
+import { QuantityTower, ROW_PITCH } from './QuantityTower';
 
-/** Counting by twos and tens adds one row per term. Counting on past ten uses rows of five. */
+/** Counting by twos and tens adds one row per term. Counting on past ten also needs two columns. */
 function getCubesPerRow(step: number, largestTerm: number): number {
   if (step > 1) {
     return step;
   }
-  return largestTerm > 10 ? 5 : 1;
+  return largestTerm > 10 ? 2 : 1;
 }
 
 /** Three terms and a gap on a track, each below a tower that shows its quantity. */
@@ -23,11 +23,14 @@ export function NumberTrack({ card, answer, width, height }: MathPictureProps): 
   const columnWidth = width / terms.length;
   const slotSize = Math.min(columnWidth - spacing.medium, height * 0.3);
   const cubesPerRow = getCubesPerRow(step, nextTerm);
-  const rowPitch = step === 10 ? 2 : 1.08;
-  const cubeSize = Math.min(
-    (columnWidth - spacing.small) / Math.max(2, cubesPerRow),
-    (height - slotSize - spacing.screen) / (Math.ceil(nextTerm / cubesPerRow) * rowPitch),
+  const towerWidth = columnWidth - spacing.small;
+  const towerHeight = height - slotSize - spacing.screen;
+  const cubeHeight = Math.min(
+    towerWidth * 0.4,
+    towerHeight / (Math.ceil(nextTerm / cubesPerRow) * ROW_PITCH),
   );
+  // A row of ten is a bar of narrow segments, since ten squares would be too small to see.
+  const cubeWidth = Math.min(cubeHeight, towerWidth / cubesPerRow);
   const slotShape = { width: slotSize, height: slotSize, borderRadius: slotSize * 0.28 };
 
   return (
@@ -44,8 +47,8 @@ export function NumberTrack({ card, answer, width, height }: MathPictureProps): 
             value={term}
             addedCount={termIndex === 0 ? 0 : step}
             cubesPerRow={cubesPerRow}
-            rowPitch={rowPitch}
-            cubeSize={cubeSize}
+            cubeWidth={cubeWidth}
+            cubeHeight={step === 10 ? cubeHeight : cubeWidth}
           />
           {term === nextTerm ? (
             <AnswerSlot size={slotSize} answer={answer} />

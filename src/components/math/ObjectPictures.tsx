@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { colors } from '../../config/theme';
 import { Grid } from '../common/Grid';
-import { Icon } from '../common/Icon';
+import { GlyphText } from '../common/ThemedText';
 import { CountableObject } from './CountableObject';
 import type { MathPictureProps } from './mathPictureProps';
 import { fitGroupPair, getRowsOfFiveCellSize, OBJECTS_PER_ROW } from './objectLayout';
@@ -74,7 +74,11 @@ export function ObjectSum({ card, width, height }: MathPictureProps): ReactEleme
       color={isSubtraction ? colors.firstOperandTint : undefined}
     >
       {renderGroup(firstCount, colors.firstOperandTint, false)}
-      {!isSubtraction && <Icon name="plus" size={signSize} />}
+      {!isSubtraction && (
+        <GlyphText size={signSize * 1.5} style={{ width: signSize }}>
+          +
+        </GlyphText>
+      )}
       {renderGroup(b, colors.secondOperandTint, isSubtraction)}
     </GroupRow>
   );

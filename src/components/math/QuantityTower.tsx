@@ -4,31 +4,33 @@ import Svg, { Path } from 'react-native-svg';
 import { blockColors, type BlockColors } from '../../config/theme';
 import { getCubePath } from './cubePath';
 
+/** The distance between rows, in cube heights. */
+export const ROW_PITCH = 1.15;
+
 interface QuantityTowerProps {
   value: number;
   /** The cubes on top that this term adds to the previous one. They have their own color. */
   addedCount: number;
   cubesPerRow: number;
-  /** The distance between rows, in cube sides. */
-  rowPitch: number;
-  cubeSize: number;
+  cubeWidth: number;
+  cubeHeight: number;
 }
 
 function QuantityTowerView({
   value,
   addedCount,
   cubesPerRow,
-  rowPitch,
-  cubeSize,
+  cubeWidth,
+  cubeHeight,
 }: QuantityTowerProps): ReactElement {
-  const viewHeight = Math.ceil(value / cubesPerRow) * rowPitch;
+  const viewHeight = Math.ceil(value / cubesPerRow) * ROW_PITCH;
 
   function renderCubes(cubeIndexes: number[], { face, edge }: BlockColors): ReactElement {
-    const getPath = (cubeHeight: number): string =>
+    const getPath = (height: number): string =>
       cubeIndexes
         .map(cubeIndex => {
-          const y = viewHeight - 1 - Math.floor(cubeIndex / cubesPerRow) * rowPitch;
-          return getCubePath((cubeIndex % cubesPerRow) + 0.04, y, 0.92, cubeHeight);
+          const y = viewHeight - 1 - Math.floor(cubeIndex / cubesPerRow) * ROW_PITCH;
+          return getCubePath((cubeIndex % cubesPerRow) + 0.04, y, 0.92, height);
         })
         .join('');
     return (
@@ -41,8 +43,9 @@ function QuantityTowerView({
 
   return (
     <Svg
-      width={cubesPerRow * cubeSize}
-      height={viewHeight * cubeSize}
+      width={cubesPerRow * cubeWidth}
+      height={viewHeight * cubeHeight}
+      preserveAspectRatio="none"
       viewBox={`0 0 ${cubesPerRow} ${viewHeight}`}
     >
       {renderCubes(range(value - addedCount), blockColors.tens)}

@@ -42,7 +42,7 @@ export function OfferCodePanel(): ReactElement {
         <TextField
           label={t('offerCode.title')}
           testID="offer-code"
-          placeholder="••••-••••-••••-••••"
+          placeholder={t('offerCode.placeholder')}
           value={input}
           hasError={tone === 'error'}
           autoCapitalize="characters"

@@ -17,7 +17,7 @@ export function PurchaseHero(): ReactElement {
       <SceneBackground
         scene={HERO_SCENE}
         minGroundWidth={PARENT_COLUMN_WIDTH}
-        minGroundHeight={height * 0.85}
+        minGroundHeight={height * 0.7}
       />
       <Picture assetId={interfaceImages.elephant} size={height * 0.5} />
       <Picture assetId={tukiImages.cheering} size={height * 0.88} />
