@@ -17,11 +17,11 @@ export function ProgressReportScreen(): ReactElement {
   return (
     <ParentScreen title={t('report.title')}>
       {isEmpty ? (
-        <ParentColumn contentContainerStyle={parentStyles.centeredContent}>
+        <ParentColumn testID="progress-report" contentContainerStyle={parentStyles.centeredContent}>
           <EmptyState title={t('report.emptyTitle')} message={t('report.emptyMessage')} />
         </ParentColumn>
       ) : (
-        <ParentColumn>
+        <ParentColumn testID="progress-report">
           <WeekChart days={days} />
           <PracticePanel practiceCards={getPracticeCards(progress)} />
           <CompletionPanel completions={getBandCompletions(progress)} />

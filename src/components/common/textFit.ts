@@ -1,24 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
 import { LINE_HEIGHT_RATIO } from '../../config/theme';
+import { glyphWidthsEm } from '../../content/generated/glyphWidths';
 
 const MIN_FONT_SIZE = 11;
-const SPACE_WIDTH_EM = 0.29;
 
-/** Returns an estimate, rounded up, of a character's width in Nunito Black. */
-function getCharacterWidthEm(character: string): number {
-  if (/[ijl!.,'’:I]/.test(character)) {
-    return 0.33;
-  }
-  if (/[frt-]/.test(character)) {
-    return 0.44;
-  }
-  if (/[MWЖМФШЩЫЮ]/.test(character)) {
-    return 1.14;
-  }
-  if (/[mwжмфшщыю]/.test(character)) {
-    return 0.9;
-  }
-  return /[A-ZА-ЯЁ]/.test(character) ? 0.76 : 0.6;
+/** Returns the width of `text` in the heaviest font. An unlisted character counts as one em. */
+function getWidthEm(text: string): number {
+  return sumBy([...text], character => glyphWidthsEm[character] ?? 1);
 }
 
 /** Returns Infinity when a word is wider than a line. */
@@ -33,14 +21,14 @@ function countLines(wordWidthsEm: number[], lineWidthEm: number): number {
       lineCount += 1;
       freeWidthEm = lineWidthEm;
     }
-    freeWidthEm -= wordWidthEm + SPACE_WIDTH_EM;
+    freeWidthEm -= wordWidthEm + getWidthEm(' ');
   }
   return lineCount;
 }
 
 /** Returns the largest font size at which `text` fits `width` and `height` with no word broken. */
 export function getFittingFontSize(text: string, width: number, height: number): number {
-  const wordWidthsEm = text.split(' ').map(word => sumBy([...word], getCharacterWidthEm));
+  const wordWidthsEm = text.split(' ').map(getWidthEm);
   let fontSize = Math.floor(height / LINE_HEIGHT_RATIO);
   while (
     fontSize > MIN_FONT_SIZE &&

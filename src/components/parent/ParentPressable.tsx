@@ -17,7 +17,9 @@ export interface ParentControlProps {
 }
 
 interface ParentPressableProps
-  extends ParentControlProps, Pick<PressableProps, 'role' | 'aria-checked' | 'aria-busy'> {
+  extends
+    ParentControlProps,
+    Pick<PressableProps, 'role' | 'aria-checked' | 'aria-busy' | 'aria-expanded'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -18,6 +18,7 @@ import type { Sticker } from '../../content/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useViewport } from '../../hooks/useViewport';
+import { useAppRuntime } from '../../state/appRuntime';
 import { layoutStyles } from '../common/layoutStyles';
 import { Picture } from '../common/Picture';
 import { PopIn } from '../common/PopIn';
@@ -39,6 +40,10 @@ export function StickerReward({ sticker, onClose }: StickerRewardProps): ReactEl
   const viewport = useViewport();
   const isMotionReduced = useReducedMotion();
   const canFly = useIsScreenActive() && !isMotionReduced;
+  const { haptics } = useAppRuntime().services;
+  useEffect(() => {
+    haptics.triggerLightImpact();
+  }, [haptics]);
   useAnnouncement(phrases.newSticker.audio, sticker.soundAsset);
 
   const { centerX, centerY, size } = getPrizeFrame(viewport);
