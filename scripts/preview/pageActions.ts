@@ -5,8 +5,12 @@ import type { Card } from '../../src/content/types';
 /** Excludes covered screens and the pager's neighbors, which are hidden from screen readers. */
 export const EXPOSED = ':not([aria-hidden="true"] *)';
 
+export function getSelector(testId: string): string {
+  return `[data-testid="${testId}"]${EXPOSED}`;
+}
+
 export function findById(page: Page, testId: string): Locator {
-  return page.locator(`[data-testid="${testId}"]${EXPOSED}`);
+  return page.locator(getSelector(testId));
 }
 
 export async function tapById(page: Page, ...testIds: string[]): Promise<void> {
@@ -24,10 +28,13 @@ export async function openSection(page: Page, sectionId: string): Promise<void> 
 
 /** Waits until `cardId` is current and has slid to the center of the window. */
 export async function waitForCard(page: Page, cardId: string): Promise<void> {
-  await page.waitForFunction(selector => {
-    const box = document.querySelector(selector)?.getBoundingClientRect();
-    return box && Math.abs(box.left + box.right - window.innerWidth) < 2;
-  }, `[data-testid="card-${cardId}"]${EXPOSED}`);
+  await page.waitForFunction(
+    selector => {
+      const box = document.querySelector(selector)?.getBoundingClientRect();
+      return box && Math.abs(box.left + box.right - window.innerWidth) < 2;
+    },
+    getSelector(`card-${cardId}`),
+  );
 }
 
 export async function getCurrentCard(page: Page): Promise<Card> {

@@ -84,7 +84,10 @@ export const parentStates: ScreenState[] = [
     open: tapInSettings('open-report', 'completion-math_100'),
   },
   { name: 'privacy', open: tapInSettings('open-privacy') },
-  { name: 'privacy-credits', open: tapInSettings('open-privacy', 'credit-Nunito') },
+  {
+    name: 'privacy-credits',
+    open: tapInSettings('open-privacy', 'credits-icons', 'credits-font', 'credits-sounds'),
+  },
   { name: 'recorder-list', query: 'fixture=in-progress', open: tapInSettings('open-recorder') },
   {
     name: 'recorder-no-result',
