@@ -1,3 +1,6 @@
+// A time zone with daylight saving, so that date tests give the same results on every machine.
+process.env.TZ = 'America/New_York';
+
 const ES_MODULE_PACKAGES = [
   '@noble',
   '@react-native[^/]*',

@@ -21,7 +21,12 @@ export function createFakeAudioPlayer(recordingFileNames = new Set<string>()) {
     player.hasOverlappingCalls ||= pendingCallCount > 1;
     await waitForLatency(player.latencyMs);
     pendingCallCount -= 1;
-    player.reset();
+    stopClip();
+  }
+
+  function stopClip() {
+    clearTimeout(endTimeout);
+    player.playingClipId = null;
   }
 
   const player = {
@@ -34,8 +39,8 @@ export function createFakeAudioPlayer(recordingFileNames = new Set<string>()) {
     endEventCount: 1,
 
     reset() {
-      clearTimeout(endTimeout);
-      player.playingClipId = null;
+      stopClip();
+      pendingCallCount = 0;
     },
     async startPlayback(source) {
       const { clipId, durationMs } =

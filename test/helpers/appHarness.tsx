@@ -72,7 +72,10 @@ export async function restartApp(device) {
   const savedEntries = [...device.storage.entries];
   screen.unmount();
   await advanceTime(TIME_STEP_MS);
+  // Clearing the timers also resets the clock.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   device.audioPlayer.reset();
   device.audioRecorder.reset();
   device.storage.entries.clear();

@@ -77,9 +77,13 @@ export async function submitGateAnswer(answer: number) {
   await pressById('gate-submit');
 }
 
-export async function passGate() {
+export function getGateProduct() {
   const [a, b] = screen.getByTestId('gate-question').props.children.match(/\d+/g);
-  await submitGateAnswer(a * b);
+  return a * b;
+}
+
+export function passGate() {
+  return submitGateAnswer(getGateProduct());
 }
 
 export async function openSettings() {
