@@ -11,7 +11,7 @@ import { childStates } from './screenshots/childStates';
 import { writeContactSheets } from './screenshots/contactSheets';
 import { parentStates } from './screenshots/parentStates';
 
-const CONCURRENT_PAGE_COUNT = 3;
+const CONCURRENT_PAGE_COUNT = 4;
 const SETTLE_MS = 800;
 const outputDirectory = path.join(projectDirectory, 'screenshots');
 

@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { getCard, getSection } from '../../src/content/lookup';
 import type { Card } from '../../src/content/types';
 
+/** How long a finger stays down during a quick tap. */
+const TAP_CONTACT_MS = 80;
+
 /** Excludes covered screens and the pager's neighbors, which are hidden from screen readers. */
 export const EXPOSED = ':not([aria-hidden="true"] *)';
 
@@ -18,7 +21,7 @@ export async function tapById(page: Page, ...testIds: string[]): Promise<void> {
     const element = findById(page, testId);
     await element.waitFor();
     // Playwright otherwise waits for a breathing or pulsing target to stop moving.
-    await element.click({ force: true });
+    await element.click({ force: true, delay: TAP_CONTACT_MS });
   }
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -8,7 +8,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useActiveEffect } from './useActiveEffect';
 
 const SETTLE_DURATION_MS = 150;
 
@@ -28,12 +28,8 @@ export function useLoopProgress({
 }: LoopOptions): SharedValue<number> {
   const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
-  const isLooping = useIsScreenActive() && isRunning && !isMotionReduced;
 
-  useEffect(() => {
-    if (!isLooping) {
-      return undefined;
-    }
+  const startLoop = useCallback(() => {
     const isSwing = motion === 'swing';
     const easing = isSwing ? Easing.inOut(Easing.sin) : Easing.linear;
     progress.set(0);
@@ -42,7 +38,8 @@ export function useLoopProgress({
       cancelAnimation(progress);
       progress.set(isSwing ? withTiming(0, { duration: SETTLE_DURATION_MS }) : 0);
     };
-  }, [isLooping, durationMs, motion, progress]);
+  }, [durationMs, motion, progress]);
+  useActiveEffect(startLoop, isRunning && !isMotionReduced);
 
   return progress;
 }

@@ -1,19 +1,15 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { getLocalDate } from '../domain/localDate';
 import { getSaveDelayMs } from '../domain/playTime';
 import { useAppRuntime } from '../state/appRuntime';
 import { savePlayTime } from '../state/recordActions';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useActiveEffect } from './useActiveEffect';
 
 /** Adds monotonic elapsed time to today's play day while the screen is active. It renders nothing. */
 export function usePlayTimer(): void {
   const { records } = useAppRuntime();
-  const isActive = useIsScreenActive();
 
-  useEffect(() => {
-    if (!isActive) {
-      return undefined;
-    }
+  const startTimer = useCallback(() => {
     let savedUntilMs = performance.now();
     let intervalDate: string;
     let timeout: ReturnType<typeof setTimeout>;
@@ -41,5 +37,6 @@ export function usePlayTimer(): void {
       clearTimeout(timeout);
       saveInterval();
     };
-  }, [isActive, records]);
+  }, [records]);
+  useActiveEffect(startTimer);
 }

@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useAppRuntime } from '../state/appRuntime';
 import type { Clip } from '../voice/clips';
 import type { SequenceEndListener } from '../voice/playbackQueue';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useActiveEffect } from './useActiveEffect';
 
 export interface ScreenAudio {
   playSequence: (clips: Clip[], onEnd?: SequenceEndListener) => void;
@@ -12,7 +12,6 @@ export interface ScreenAudio {
 /** Plays sequences that stop when the screen becomes inactive or the component unmounts. */
 export function useScreenAudio(): ScreenAudio {
   const { playback } = useAppRuntime();
-  const isActive = useIsScreenActive();
   const cancelSequence = useRef<(() => void) | null>(null);
 
   const playSequence = useCallback<ScreenAudio['playSequence']>(
@@ -23,7 +22,7 @@ export function useScreenAudio(): ScreenAudio {
   );
   const stopSequence = useCallback(() => cancelSequence.current?.(), []);
 
-  useEffect(() => (isActive ? stopSequence : undefined), [isActive, stopSequence]);
+  useActiveEffect(useCallback(() => stopSequence, [stopSequence]));
 
   return { playSequence, stopSequence };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
@@ -20,8 +20,7 @@ export function VoiceRecorderScreen(): ReactElement {
   const { status, resolveAccess } = useMicrophoneAccess();
   const [searchCards] = useState(createCardSearch);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const cards = useMemo(() => searchCards(deferredQuery), [searchCards, deferredQuery]);
+  const cards = useMemo(() => searchCards(query), [searchCards, query]);
   const [selectedCard, setSelectedCard] = useState<Card | null>(null);
   const nextCard = selectedCard && cards[cards.indexOf(selectedCard) + 1];
 
@@ -57,7 +56,7 @@ export function VoiceRecorderScreen(): ReactElement {
           <MicrophoneAccessPanel status={status} onResolve={resolveAccess} />
         )}
       </View>
-      <RecordingList cards={cards} onSelect={openSheet} />
+      <RecordingList cards={cards} isFiltered={query !== ''} onSelect={openSheet} />
       {selectedCard && (
         <ParentModal variant="sheet" onDismiss={() => setSelectedCard(null)}>
           <TakeEditor

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -22,13 +22,13 @@ interface ProgressRingProps {
 
 /** A ring around its content, which fills up to `fraction` when its screen appears. */
 export function ProgressRing({ size, fraction, color, children }: ProgressRingProps): ReactElement {
-  const isFocused = useIsFocused();
   const shownFraction = useSharedValue(0);
-  useEffect(() => {
-    if (isFocused) {
-      shownFraction.set(withTiming(fraction, { duration: durationsMs.ringFill }));
-    }
-  }, [isFocused, fraction, shownFraction]);
+  useFocusEffect(
+    useCallback(
+      () => shownFraction.set(withTiming(fraction, { duration: durationsMs.ringFill })),
+      [fraction, shownFraction],
+    ),
+  );
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - shownFraction.get()),
   }));

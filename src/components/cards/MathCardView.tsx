@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { MathCard } from '../../content/types';
 import { MathPicture } from '../math/MathPicture';
 import type { CardViewProps } from './cardViewProps';
@@ -8,6 +9,7 @@ import { QuestionView } from './QuestionView';
 /** A math picture with numeral options. */
 export function MathCardView(props: CardViewProps<MathCard>): ReactElement {
   const { card, session, taps } = props;
+  const countObject = useLatestCallback((objectIndex: number) => taps?.tapObject(objectIndex));
   return (
     <QuestionView
       {...props}
@@ -20,7 +22,7 @@ export function MathCardView(props: CardViewProps<MathCard>): ReactElement {
           card={card}
           answer={session.phase === 'answered' ? card.correctOptionId : null}
           countedIndexes={session.countedIndexes}
-          onCount={objectIndex => taps?.tapObject(objectIndex)}
+          onCount={countObject}
         />
       )}
     />

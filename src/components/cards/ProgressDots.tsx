@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bandThemes } from '../../config/bandThemes';
@@ -12,14 +12,27 @@ interface ProgressDotsProps {
   cardIndex: number;
 }
 
+interface DotProps {
+  isCurrent: boolean;
+  /** Null while the card is incomplete. */
+  completedColor: string | null;
+}
+
+function DotView({ isCurrent, completedColor }: DotProps): ReactElement {
+  const completedStyle = completedColor !== null && [
+    styles.completedDot,
+    { backgroundColor: completedColor },
+  ];
+  return <View style={[styles.dot, completedStyle, isCurrent && styles.currentDot]} />;
+}
+
+const Dot = memo(DotView);
+
 /** One dot per card: wide for the current card, tall and colored for a completed one. */
 export function ProgressDots({ section, cardIndex }: ProgressDotsProps): ReactElement {
   const { t } = useTranslation();
   const completedCardIds = getCompletedCardIds(useRecords(records => records.progress));
-  const completedStyle = [
-    styles.completedDot,
-    { backgroundColor: bandThemes[section.bandId].tileColors[1] },
-  ];
+  const bandColor = bandThemes[section.bandId].tileColors[1];
   return (
     <View
       accessible
@@ -28,13 +41,10 @@ export function ProgressDots({ section, cardIndex }: ProgressDotsProps): ReactEl
       style={styles.track}
     >
       {section.cardIds.map((cardId, index) => (
-        <View
+        <Dot
           key={cardId}
-          style={[
-            styles.dot,
-            completedCardIds.has(cardId) && completedStyle,
-            index === cardIndex && styles.currentDot,
-          ]}
+          isCurrent={index === cardIndex}
+          completedColor={completedCardIds.has(cardId) ? bandColor : null}
         />
       ))}
     </View>

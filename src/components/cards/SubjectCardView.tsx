@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors } from '../../config/theme';
 import { getWord } from '../../content/lookup';
 import type { ExplainedCard, FirstLetterCard, ShadowCard } from '../../content/types';
 import { useContentText } from '../../hooks/useContentText';

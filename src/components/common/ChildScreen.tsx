@@ -17,6 +17,10 @@ interface ChildScreenProps {
   children: ReactNode;
 }
 
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+}
+
 /** A scene with content inside the safe-area insets. */
 export function ChildScreen({
   scene,
@@ -25,12 +29,11 @@ export function ChildScreen({
   onTouchStart,
   children,
 }: ChildScreenProps): ReactElement {
-  const isFocused = useIsFocused();
   const frame = useSafeAreaFrame();
   const isCovered = overlay !== null;
   return (
     <View style={styles.screen} onTouchStart={onTouchStart}>
-      {isDark && isFocused && <StatusBar barStyle="light-content" />}
+      {isDark && <LightStatusBar />}
       <SceneBackground
         scene={scene}
         minGroundWidth={frame.width}

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { colors, EDGE_HEIGHT, radii, targetSizes } from '../../config/theme';
 import { useViewport } from '../../hooks/useViewport';
 import { Icon, type IconName } from './Icon';
@@ -20,8 +21,7 @@ interface RoundButtonProps {
   testID?: string;
 }
 
-/** A child's navigation button. */
-export function RoundButton({
+function RoundButtonView({
   icon,
   tone = 'white',
   ...pressableProps
@@ -41,6 +41,13 @@ export function RoundButton({
       </RaisedSurface>
     </SpringPressable>
   );
+}
+
+const MemoizedRoundButton = memo(RoundButtonView);
+
+/** A child's navigation button. A new `onPress`, which every card brings, does not re-render it. */
+export function RoundButton({ onPress, ...props }: RoundButtonProps): ReactElement {
+  return <MemoizedRoundButton {...props} onPress={useLatestCallback(onPress)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Touchable } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useFocusedPress } from '../../hooks/useFocusedPress';
 
@@ -19,7 +19,7 @@ interface SpringPressableProps {
 }
 
 /**
- * What a child taps. It squashes under the finger and springs back. Gesture Handler's Pressable
+ * What a child taps. It squashes under the finger and springs back. Gesture Handler's button
  * accepts a tap beside a resting finger and after a long hold.
  */
 export function SpringPressable({
@@ -36,12 +36,15 @@ export function SpringPressable({
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
-    <Pressable
+    <Touchable
+      accessible
       accessibilityRole="button"
       accessibilityLabel={label}
       accessibilityState={{ disabled: isDisabled }}
       disabled={isDisabled}
-      android_disableSound
+      // An exclusive button ignores a tap while another finger is on the screen.
+      exclusive={false}
+      touchSoundDisabled
       testID={testID}
       style={style}
       onPress={handlePress}
@@ -52,6 +55,6 @@ export function SpringPressable({
       onPressOut={() => scale.set(withSpring(1, RELEASE_SPRING))}
     >
       <Animated.View style={scaleStyle}>{children}</Animated.View>
-    </Pressable>
+    </Touchable>
   );
 }

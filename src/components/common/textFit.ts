@@ -9,6 +9,8 @@ function getWidthEm(text: string): number {
   return sumBy([...text], character => glyphWidthsEm[character] ?? 1);
 }
 
+const SPACE_WIDTH_EM = getWidthEm(' ');
+
 /** Returns Infinity when a word is wider than a line. */
 function countLines(wordWidthsEm: number[], lineWidthEm: number): number {
   let lineCount = 0;
@@ -21,7 +23,7 @@ function countLines(wordWidthsEm: number[], lineWidthEm: number): number {
       lineCount += 1;
       freeWidthEm = lineWidthEm;
     }
-    freeWidthEm -= wordWidthEm + getWidthEm(' ');
+    freeWidthEm -= wordWidthEm + SPACE_WIDTH_EM;
   }
   return lineCount;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../config/theme';
@@ -18,8 +18,7 @@ interface CountableObjectProps {
   onCount: (objectIndex: number) => void;
 }
 
-/** An object that a tap marks with the next number. */
-export function CountableObject({
+function CountableObjectView({
   assetId,
   objectIndex,
   size,
@@ -53,6 +52,9 @@ export function CountableObject({
     </SpringPressable>
   );
 }
+
+/** An object that a tap marks with the next number. */
+export const CountableObject = memo(CountableObjectView);
 
 const styles = StyleSheet.create({
   badge: { position: 'absolute', right: 0, bottom: 0 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { layoutStyles } from '../common/layoutStyles';
@@ -15,8 +15,7 @@ const MIN_ANSWER_ROW_HEIGHT = 44;
 
 const SUM_PICTURES = { objects: ObjectSum, counters: CounterSum, blocks: BlockSum };
 
-/** Draws a math card's facts so that a child who cannot read can work the answer out. */
-export function MathPicture(props: MathPictureProps): ReactElement {
+function MathPictureView(props: MathPictureProps): ReactElement {
   const { card, answer, width, height } = props;
   const { op } = card.mathFacts;
   if (op === 'next') {
@@ -42,3 +41,6 @@ export function MathPicture(props: MathPictureProps): ReactElement {
     </View>
   );
 }
+
+/** Draws a math card's facts so that a child who cannot read can work the answer out. */
+export const MathPicture = memo(MathPictureView);

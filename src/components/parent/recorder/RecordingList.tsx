@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../../config/theme';
@@ -7,6 +7,9 @@ import { EmptyState } from '../EmptyState';
 import { parentStyles } from '../ParentScreen';
 import { RECORDING_ROW_HEIGHT, RecordingRow } from './RecordingRow';
 import { SECTION_HEADING_HEIGHT, SectionHeading } from './SectionHeading';
+
+const ROWS_PER_SCREEN = 10;
+const ROWS_ABOVE_KEYBOARD = 4;
 
 /** A card's row. The first item of a section also holds the section's heading. */
 interface ListItem {
@@ -20,6 +23,7 @@ interface ListItem {
 interface RecordingListProps {
   /** In catalog order. */
   cards: Card[];
+  isFiltered: boolean;
   onSelect: (card: Card) => void;
 }
 
@@ -35,17 +39,15 @@ function createListItems(cards: Card[]): ListItem[] {
   });
 }
 
-function RecordingListView({ cards, onSelect }: RecordingListProps): ReactElement {
+function RecordingListView({ cards, isFiltered, onSelect }: RecordingListProps): ReactElement {
   const { t } = useTranslation();
   const items = useMemo(() => createListItems(cards), [cards]);
-  const list = useRef<FlatList<ListItem>>(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [cards]);
 
   return (
     <FlatList
-      ref={list}
+      // Another result remounts the list: it starts at the top, and renders the visible rows first.
+      key={`${cards[0]?.id}-${cards.length}`}
+      initialNumToRender={isFiltered ? ROWS_ABOVE_KEYBOARD : ROWS_PER_SCREEN}
       data={items}
       keyExtractor={item => item.card.id}
       getItemLayout={(_data, index) => ({
@@ -67,6 +69,7 @@ function RecordingListView({ cards, onSelect }: RecordingListProps): ReactElemen
       ListEmptyComponent={
         <EmptyState title={t('recorder.noResultTitle')} message={t('recorder.noResultMessage')} />
       }
+      maxToRenderPerBatch={ROWS_ABOVE_KEYBOARD}
       windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
