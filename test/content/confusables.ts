@@ -2,7 +2,6 @@
 
 /** Pictures that look alike, or of which one satisfies the other's name in either language. */
 export const confusablePictures = [
-  ['sheep', 'goat'],
   ['cow', 'bull'],
   ['hen', 'rooster', 'chick'],
   ['duck', 'goose'],
@@ -37,6 +36,7 @@ export const confusablePictures = [
   ['shape_crescent', 'shape_semicircle'],
   ['pilot', 'police_officer'],
   ['pilot', 'astronaut'],
+  ['doctor', 'cook'],
   ['builder', 'mechanic'],
   ['builder', 'firefighter'],
   ['feeling_happy', 'feeling_silly', 'feeling_loving', 'feeling_calm'],
@@ -44,10 +44,11 @@ export const confusablePictures = [
   ['feeling_scared', 'feeling_surprised', 'feeling_shy'],
   ['feeling_sad', 'feeling_tired', 'feeling_bored', 'feeling_calm', 'feeling_thoughtful'],
   ['feeling_angry', 'feeling_bored'],
+  // The tired face covers its mouth, as a shy child does.
+  ['feeling_shy', 'feeling_tired'],
 ];
 
 export const confusableSounds = [
-  ['sheep', 'goat'],
   ['cow', 'bull'],
   ['hen', 'rooster', 'chick'],
   ['duck', 'goose', 'frog', 'crow'],
@@ -75,7 +76,7 @@ export const confusableSounds = [
 export const confusableShadows = [
   ['ball', 'apple', 'orange', 'peach', 'balloon', 'sun'],
   ['car', 'police_car', 'bus', 'truck', 'ambulance', 'fire_engine'],
-  ['horse', 'zebra', 'deer', 'goat'],
+  ['horse', 'zebra', 'deer'],
   ['cow', 'bull', 'hippo', 'rhino', 'pig'],
   ['cat', 'dog'],
   ['hen', 'rooster', 'duck', 'goose'],
@@ -110,14 +111,30 @@ export const plausibleHabitats = {
 export const alternativeNames = {
   ball: { en: ['Football', 'Soccer ball'], ru: ['Футбольный мяч', 'Шар'] },
   cat: { en: ['Kitten', 'Pussycat'], ru: ['Кот', 'Котёнок'] },
-  duck: { en: ['Bird', 'Mallard', 'Goose'], ru: ['Птица', 'Селезень', 'Гусь'] },
   fish: { en: ['Goldfish'], ru: ['Рыбка', 'Карась'] },
   guitar: { en: ['Electric guitar'], ru: ['Электрогитара'] },
   house: { en: ['Home', 'Building', 'Cottage'], ru: ['Изба', 'Здание', 'Теремок'] },
   lemon: { en: ['Fruit'], ru: ['Фрукт'] },
+  nose: { en: ['Face'], ru: ['Носик', 'Лицо'] },
   penguin: { en: ['Bird'], ru: ['Птица'] },
   sun: { en: ['Star'], ru: ['Солнышко', 'Звезда'] },
   tiger: { en: ['Cat'], ru: ['Тигрёнок', 'Кошка'] },
   umbrella: { en: ['Brolly', 'Parasol'], ru: ['Зонтик'] },
   watermelon: { en: ['Melon', 'Slice', 'Fruit'], ru: ['Долька', 'Кусок', 'Ломтик'] },
+};
+
+/** Letters that spell a different word in the gap of a first-letter card, by word id. */
+export const wordFormingLetters = {
+  ball: { en: 'CFGHMPTW', ru: '' },
+  cat: { en: 'BEFHMOPRSTV', ru: 'М' },
+  fish: { en: 'DW', ru: 'Д' },
+  guitar: { en: '', ru: 'С' },
+  house: { en: 'DLMRS', ru: 'КЛРСТ' },
+  lemon: { en: 'D', ru: 'Д' },
+  nose: { en: 'DHLPR', ru: 'БКР' },
+  penguin: { en: '', ru: '' },
+  sun: { en: 'BDFGHNPR', ru: '' },
+  tiger: { en: 'LN', ru: '' },
+  umbrella: { en: '', ru: 'П' },
+  watermelon: { en: '', ru: '' },
 };

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../../src/config/languages';
 import { getWord } from '../../src/content/lookup';
 import { findDuplicates, getDistractorIds, getIds, getTaskCards } from './catalogQueries';
-import { alternativeNames } from './confusables';
+import { alternativeNames, wordFormingLetters } from './confusables';
 
 const CAPITAL_LETTER = { en: /^[A-Z]$/, ru: /^[А-Я]$/ };
 
@@ -60,6 +60,16 @@ describe.each(LANGUAGES)('a first-letter card in %s', language => {
       CONFUSABLE_LETTERS[language]
         .filter(group => group.includes(getCorrectLetter(card)))
         .some(group => getDistractorLetters(card).some(letter => group.includes(letter))),
+    );
+
+    expect(getIds(offendingCards)).toEqual([]);
+  });
+
+  test('has no distractor that spells a different word in the gap', () => {
+    const offendingCards = firstLetterCards.filter(card =>
+      getDistractorLetters(card).some(letter =>
+        wordFormingLetters[card.wordId][language].includes(letter),
+      ),
     );
 
     expect(getIds(offendingCards)).toEqual([]);

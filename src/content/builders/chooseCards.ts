@@ -147,7 +147,7 @@ export function createFirstLetterCard({
     ),
     explanation: createSpokenLine(`explanation_first_letter_${wordId}`, {
       en: `${name.en} starts with the letter ${letter.en}.`,
-      ru: `${name.ru} начина́ется на бу́кву ${letter.ru}.`,
+      ru: `Сло́во ${name.ru.toLowerCase()} начина́ется на бу́кву ${letter.ru}.`,
     }),
   };
 }

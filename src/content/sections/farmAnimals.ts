@@ -16,9 +16,9 @@ export const farmAnimals: SectionDefinition = {
     createListenCard({ wordId: 'pig' }),
     createListenCard({ wordId: 'hen' }),
     createListenCard({ wordId: 'goose' }),
-    createListenCard({ wordId: 'goat' }),
     createListenCard({ wordId: 'chick' }),
     createListenCard({ wordId: 'bull' }),
     createListenCard({ wordId: 'mouse' }),
+    createListenCard({ wordId: 'crow' }),
   ],
 };

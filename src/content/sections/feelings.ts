@@ -44,7 +44,7 @@ export const feelings: SectionDefinition = {
     createFindCard({
       wordId: 'feeling_loving',
       distractorIds: ['feeling_sad', 'feeling_surprised', 'feeling_angry'],
-      prompt: { en: 'Who is full of love?', ru: 'Кто чу́вствует любо́вь?' },
+      prompt: { en: 'Who is full of love?', ru: 'Кто по́лон любви́?' },
     }),
     createFindCard({
       wordId: 'feeling_calm',
@@ -58,7 +58,7 @@ export const feelings: SectionDefinition = {
     }),
     createFindCard({
       wordId: 'feeling_shy',
-      distractorIds: ['feeling_angry', 'feeling_tired', 'feeling_silly'],
+      distractorIds: ['feeling_angry', 'feeling_happy', 'feeling_silly'],
       prompt: { en: 'Who is shy?', ru: 'Кто смуща́ется?' },
     }),
     createFindCard({

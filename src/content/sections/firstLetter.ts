@@ -11,7 +11,7 @@ export const firstLetter: SectionDefinition = {
       letter: { en: 'B', ru: 'М' },
       distractorLetters: [
         { en: 'O', ru: 'У' },
-        { en: 'T', ru: 'С' },
+        { en: 'N', ru: 'С' },
       ],
     }),
     createFirstLetterCard({
@@ -19,23 +19,23 @@ export const firstLetter: SectionDefinition = {
       letter: { en: 'S', ru: 'С' },
       distractorLetters: [
         { en: 'M', ru: 'М' },
-        { en: 'B', ru: 'Б' },
+        { en: 'L', ru: 'Б' },
       ],
     }),
     createFirstLetterCard({
       wordId: 'house',
       letter: { en: 'H', ru: 'Д' },
       distractorLetters: [
-        { en: 'T', ru: 'Л' },
-        { en: 'S', ru: 'У' },
+        { en: 'T', ru: 'Ш' },
+        { en: 'F', ru: 'У' },
       ],
     }),
     createFirstLetterCard({
       wordId: 'cat',
       letter: { en: 'C', ru: 'К' },
       distractorLetters: [
-        { en: 'M', ru: 'Р' },
-        { en: 'O', ru: 'У' },
+        { en: 'Z', ru: 'Р' },
+        { en: 'U', ru: 'У' },
       ],
     }),
     createFirstLetterCard({
@@ -47,26 +47,26 @@ export const firstLetter: SectionDefinition = {
       ],
     }),
     createFirstLetterCard({
-      wordId: 'duck',
-      letter: { en: 'D', ru: 'У' },
+      wordId: 'nose',
+      letter: { en: 'N', ru: 'Н' },
       distractorLetters: [
-        { en: 'S', ru: 'Л' },
-        { en: 'N', ru: 'О' },
+        { en: 'K', ru: 'Ж' },
+        { en: 'T', ru: 'У' },
       ],
     }),
     createFirstLetterCard({
       wordId: 'lemon',
       letter: { en: 'L', ru: 'Л' },
       distractorLetters: [
-        { en: 'R', ru: 'Б' },
-        { en: 'D', ru: 'Ш' },
+        { en: 'K', ru: 'Б' },
+        { en: 'P', ru: 'Ш' },
       ],
     }),
     createFirstLetterCard({
       wordId: 'tiger',
       letter: { en: 'T', ru: 'Т' },
       distractorLetters: [
-        { en: 'N', ru: 'М' },
+        { en: 'O', ru: 'М' },
         { en: 'S', ru: 'А' },
       ],
     }),

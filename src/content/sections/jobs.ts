@@ -54,7 +54,7 @@ export const jobs: SectionDefinition = {
     createRiddleCard({
       wordId: 'police_officer',
       distractorIds: ['artist', 'cook', 'farmer'],
-      prompt: { en: 'Who keeps our streets safe?', ru: 'Кто следи́т за поря́дком на у́лицах?' },
+      prompt: { en: 'Who keeps our streets safe?', ru: 'Кто следи́т за поря́дком?' },
     }),
     createRiddleCard({
       wordId: 'singer',

@@ -14,7 +14,7 @@ export const plusAndMinus: SectionDefinition = {
     createMinusCard({ a: 4, b: 2, distractors: [1, 3], material: 'objects', objectId: 'orange' }),
     createMinusCard({ a: 5, b: 1, distractors: [2, 3], material: 'objects', objectId: 'pear' }),
     createPlusCard({ a: 4, b: 2, distractors: [4, 5], material: 'objects', objectId: 'fish' }),
-    createMinusCard({ a: 5, b: 2, distractors: [4, 7], material: 'objects', objectId: 'carrot' }),
+    createMinusCard({ a: 5, b: 2, distractors: [4, 7], material: 'objects', objectId: 'car' }),
     createPlusCard({ a: 3, b: 3, distractors: [7, 8], material: 'objects', objectId: 'ladybug' }),
     createMinusCard({ a: 6, b: 2, distractors: [3, 8], material: 'objects', objectId: 'apple' }),
     createPlusCard({ a: 4, b: 3, distractors: [5, 6], material: 'objects', objectId: 'flower' }),
@@ -24,7 +24,7 @@ export const plusAndMinus: SectionDefinition = {
     createPlusCard({ a: 4, b: 5, distractors: [8, 10], material: 'objects', objectId: 'mushroom' }),
     createMinusCard({ a: 9, b: 2, distractors: [8, 9], material: 'objects', objectId: 'duck' }),
     createPlusCard({ a: 6, b: 4, distractors: [8, 9], material: 'objects', objectId: 'ball' }),
-    createMinusCard({ a: 10, b: 4, distractors: [4, 5], material: 'objects', objectId: 'star' }),
-    createMinusCard({ a: 10, b: 7, distractors: [2, 4], material: 'objects', objectId: 'fish' }),
+    createMinusCard({ a: 10, b: 4, distractors: [4, 5], material: 'objects', objectId: 'apple' }),
+    createMinusCard({ a: 10, b: 7, distractors: [2, 4], material: 'objects', objectId: 'ladybug' }),
   ],
 };

@@ -19,7 +19,6 @@ export const animalNames = {
   fish: { en: 'Fish', ru: 'Ры́ба' },
   frog: { en: 'Frog', ru: 'Лягу́шка' },
   giraffe: { en: 'Giraffe', ru: 'Жира́ф' },
-  goat: { en: 'Goat', ru: 'Коза́' },
   goose: { en: 'Goose', ru: 'Гусь' },
   hedgehog: { en: 'Hedgehog', ru: 'Ёжик' },
   hen: { en: 'Hen', ru: 'Ку́рица' },
