@@ -4,6 +4,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { FontScaleProvider } from './src/components/common/FontScaleProvider';
 import { useLaunch } from './src/hooks/useLaunch';
 import { useOrderUpdates } from './src/hooks/useOrderUpdates';
 import { TranslationProvider } from './src/i18n/TranslationProvider';
@@ -12,7 +13,8 @@ import { FailureScreen } from './src/screens/FailureScreen';
 import type { AppServices } from './src/services/appServices';
 import type { NativeViews } from './src/services/nativeViews';
 import { NativeViewsContext } from './src/services/nativeViewsContext';
-import { AppRuntimeContext, type AppRuntime } from './src/state/appRuntime';
+import type { AppRuntime } from './src/state/appRuntime';
+import { AppRuntimeContext } from './src/state/appRuntimeContext';
 
 interface AppProps {
   services: AppServices;
@@ -29,7 +31,7 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
 
 /** The runtime is outside the error boundary, so a render error loses no state. */
 function LoadedApp({ runtime }: LoadedAppProps): ReactElement {
-  const language = useStore(runtime.records, records => records.settings.language);
+  const language = useStore(runtime.recordStore, records => records.settings.language);
   useOrderUpdates(runtime);
 
   return (
@@ -49,14 +51,16 @@ export function App({ services, views }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <StatusBar barStyle="dark-content" />
       <SafeAreaProvider>
-        <NativeViewsContext value={views}>
-          {launch.status === 'unreadable' && (
-            <TranslationProvider language={services.deviceLanguage}>
-              <FailureScreen failure="unreadable" onRetry={retryLaunch} />
-            </TranslationProvider>
-          )}
-          {launch.status === 'ready' && <LoadedApp runtime={launch.runtime} />}
-        </NativeViewsContext>
+        <FontScaleProvider>
+          <NativeViewsContext value={views}>
+            {launch.status === 'unreadable' && (
+              <TranslationProvider language={services.deviceLanguage}>
+                <FailureScreen failure="unreadable" onRetry={retryLaunch} />
+              </TranslationProvider>
+            )}
+            {launch.status === 'ready' && <LoadedApp runtime={launch.runtime} />}
+          </NativeViewsContext>
+        </FontScaleProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

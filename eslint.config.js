@@ -34,14 +34,14 @@ const nativeLibraryPattern = {
     'react-native-iap',
     'react-native-linear-gradient',
     'react-native-localize',
-    'react-native-nitro-sound',
+    'react-native-nitro-*',
     'react-native-pager-view',
     'react-native-permissions',
   ],
   message: 'Only src/services/native/ imports a native-only library.',
 };
 const reactPattern = {
-  group: ['react', 'react-*'],
+  group: ['react', 'react-*', '@react-*/*'],
   message: 'src/domain/ and src/content/ must not import React.',
 };
 

@@ -3,6 +3,7 @@ import { buildReleaseBundle } from './bundle/buildReleaseBundle';
 import type { ReleaseBundle } from './bundle/buildReleaseBundle';
 import { findBundleProblems } from './bundle/findBundleProblems';
 import { formatMegabytes, getTotalBytes, inspectBundle } from './bundle/inspectBundle';
+import { runCommand } from './runCommand';
 
 function verifyReleaseBundle(platform: ReleaseBundle['platform']): void {
   const report = inspectBundle(buildReleaseBundle(platform));
@@ -18,11 +19,7 @@ function verifyReleaseBundle(platform: ReleaseBundle['platform']): void {
   }
 }
 
-try {
+runCommand(async () => {
   verifyReleaseBundle('android');
   verifyReleaseBundle('ios');
-} catch (error) {
-  // Without a stack trace, so that the message of Metro or hermesc above it stays visible.
-  console.error(String(error));
-  process.exitCode = 1;
-}
+});

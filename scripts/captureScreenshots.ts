@@ -87,7 +87,7 @@ runCommand(async () => {
       async function runCapture({ query = '', run }: Capture): Promise<string[]> {
         const page = await browser.newPage({ baseURL, viewport, permissions: ['microphone'] });
         const imagePaths: string[] = [];
-        await page.goto(`/?language=${language}&${query}`);
+        await page.goto(`/?language=${language}&${query}`, { waitUntil: 'networkidle' });
         await run(page, async (name, settleMs = SETTLE_MS) => {
           const imagePath = path.join(directory, `${name}.png`);
           await page.waitForTimeout(settleMs);

@@ -1,4 +1,5 @@
 /** Writes the privacy policy as one HTML page per language, to host for the store listings. */
+import { escape as escapeHtml } from 'es-toolkit/string';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { LANGUAGES } from '../src/config/languages';
@@ -10,10 +11,6 @@ const TITLE: Localized = {
   en: 'Tuki Cards privacy policy',
   ru: 'Политика конфиденциальности приложения «Карточки Туки»',
 };
-
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-}
 
 function renderPage(language: Language): string {
   const sections = privacyPolicy.map(

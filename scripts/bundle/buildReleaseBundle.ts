@@ -24,7 +24,7 @@ function getHermescPath(): string {
   return path.join(projectDirectory, 'node_modules/hermes-compiler/hermesc', relativePath);
 }
 
-function runCommand(executablePath: string, args: string[]): void {
+function runExecutable(executablePath: string, args: string[]): void {
   execFileSync(executablePath, args, {
     cwd: projectDirectory,
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -41,7 +41,7 @@ export function buildReleaseBundle(platform: ReleaseBundle['platform']): Release
 
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(resourceDirectory, { recursive: true });
-  runCommand(process.execPath, [
+  runExecutable(process.execPath, [
     path.join(projectDirectory, 'node_modules/react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
@@ -54,7 +54,7 @@ export function buildReleaseBundle(platform: ReleaseBundle['platform']): Release
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${resourceDirectory}`,
   ]);
-  runCommand(getHermescPath(), ['-emit-binary', '-O', '-w', '-out', bytecodePath, scriptPath]);
+  runExecutable(getHermescPath(), ['-emit-binary', '-O', '-w', '-out', bytecodePath, scriptPath]);
 
   return { platform, bytecodePath, sourceMapPath, resourceDirectory };
 }

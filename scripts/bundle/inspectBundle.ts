@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { assetsDirectory } from '../paths';
@@ -20,7 +21,7 @@ export interface BundleReport {
 }
 
 function getDirectoryBytes(directory: string): number {
-  return listFilePaths(directory).reduce((total, filePath) => total + statSync(filePath).size, 0);
+  return sumBy(listFilePaths(directory), filePath => statSync(filePath).size);
 }
 
 export function inspectBundle(bundle: ReleaseBundle): BundleReport {

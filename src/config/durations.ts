@@ -7,9 +7,10 @@ export const durationsMs = {
   wiggle: 400,
   hintPulse: 650,
   optionStagger: 70,
-  tileBreath: 850,
+  tilePulse: 850,
   ringFill: 700,
-  stickerReward: 3200,
+  /** Unless its narration and sound last longer. */
+  stickerReward: 3000,
   sectionCelebration: 3200,
 
   /** The playback queue abandons a player call after this long. */
@@ -24,6 +25,8 @@ export const durationsMs = {
   gateLockout: 60_000,
   /** Parent screens close after this long in the background. */
   parentAreaTimeout: 5 * 60_000,
+  /** Replaces `parentAreaTimeout` under a permission dialog or a store sheet. */
+  systemDialogTimeout: 30 * 60_000,
 
   minRecording: 300,
   maxRecording: 5000,

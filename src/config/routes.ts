@@ -3,12 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { BandId } from './bandThemes';
-
-/** A card that is being played, or that play resumes at. */
-export interface PlayPosition {
-  sectionId: string;
-  cardIndex: number;
-}
+import type { PlayPosition } from './playPosition';
 
 export type RouteParams = {
   Home: undefined;

@@ -8,6 +8,10 @@ export function getShadowAssetId(wordId: string): string {
   return `shadows/${wordId}`;
 }
 
+export function getThumbnailAssetId(wordId: string): string {
+  return `thumbnails/${wordId}`;
+}
+
 export function getIconAssetId(iconId: string): string {
   return `icons/${iconId}`;
 }

@@ -106,6 +106,8 @@ export interface ExplainedCard extends ChooseCardBase {
 /** Shows `imageAsset`. Each option id stands for one letter per language. */
 export interface FirstLetterCard extends ChooseCardBase {
   task: 'firstLetter';
+  /** `prompt` without the word, whose spelling would give the answer away. */
+  displayedPrompt: Localized;
   lettersByOptionId: Record<string, Localized>;
   explanation: SpokenLine;
 }

@@ -1,6 +1,7 @@
-import type { PlayPosition } from '../config/routes';
+import type { PlayPosition } from '../config/playPosition';
 import { getSection } from '../content/lookup';
 import type { Section } from '../content/types';
+import { hasFullAccess } from './entitlement';
 import { isBreakDue } from './playTime';
 import { getCompletedCardIds } from './progress';
 import type { Entitlement, StoredRecords } from './records';
@@ -10,7 +11,7 @@ export type PlayDestination = 'CardPlay' | 'Locked' | 'Break' | 'SectionList';
 
 export function getAccessibleCardCount(section: Section, entitlement: Entitlement): number {
   const cardCount = section.cardIds.length;
-  return entitlement.state === 'full' ? cardCount : Math.min(cardCount, section.freeCount);
+  return hasFullAccess(entitlement) ? cardCount : Math.min(cardCount, section.freeCount);
 }
 
 export function hasLockedCards(section: Section, entitlement: Entitlement): boolean {

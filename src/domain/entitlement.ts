@@ -13,13 +13,17 @@ export const FREE_ENTITLEMENT: Entitlement = {
   unlockedAt: null,
 };
 
+export function hasFullAccess(entitlement: Entitlement): boolean {
+  return entitlement.state === 'full';
+}
+
 /** Applies `event` to `entitlement`. No event changes full access. */
 export function reduceEntitlement(
   entitlement: Entitlement,
   event: EntitlementEvent,
   now: Date,
 ): Entitlement {
-  if (entitlement.state === 'full') {
+  if (hasFullAccess(entitlement)) {
     return entitlement;
   }
   const unlockedAt = now.toISOString();

@@ -1,17 +1,16 @@
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
-import { durationsMs } from '../config/durations';
 import { getSection } from '../content/lookup';
-import { isReadyToAdvance, type CardSession } from '../domain/cardSession';
-import { useAppRuntime } from '../state/appRuntime';
+import type { CardSession } from '../domain/cardSession';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import { getPromptSequence } from '../voice/cardSequences';
 import { getNarrationClip } from '../voice/clips';
+import { useAutoAdvance } from './useAutoAdvance';
 import { useCardTaps, type CardTaps } from './useCardTaps';
 import { useIdleTimer } from './useIdleTimer';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useScreenAudio } from './useScreenAudio';
 import type { SectionPlay } from './useSectionPlay';
-import { useTimeout } from './useTimeout';
 
 interface CardSessionControls {
   session: CardSession;
@@ -22,9 +21,9 @@ interface CardSessionControls {
 
 /** Runs the current card: its prompt and its timers. Both stop while the card is covered. */
 export function useCardSession(sectionPlay: SectionPlay): CardSessionControls {
-  const { visit, rewardSticker, moveToCard } = sectionPlay;
+  const { visit, rewardSticker } = sectionPlay;
   const { card, sessionStore, dispatchEvent } = visit;
-  const { records } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
   const { playSequence, stopSequence } = useScreenAudio();
   const isActive = useIsScreenActive() && rewardSticker === null;
   const session = useStore(sessionStore);
@@ -33,14 +32,14 @@ export function useCardSession(sectionPlay: SectionPlay): CardSessionControls {
 
   const speakPrompt = useCallback(() => {
     if (sessionStore.getState().phase === 'waiting') {
-      playSequence(getPromptSequence(card, records.getState()));
+      playSequence(getPromptSequence(card, recordStore.getState()));
     }
-  }, [card, sessionStore, records, playSequence]);
+  }, [card, sessionStore, recordStore, playSequence]);
 
   const speakIntroduction = useEffectEvent(() => {
     if (!hasSpokenTitle.current) {
       hasSpokenTitle.current = true;
-      const currentRecords = records.getState();
+      const currentRecords = recordStore.getState();
       const titleClip = getNarrationClip(
         getSection(card.sectionId).titleAudio,
         currentRecords.settings.language,
@@ -50,6 +49,7 @@ export function useCardSession(sectionPlay: SectionPlay): CardSessionControls {
       speakPrompt();
     }
   });
+  // Speaks for each new visit, and again when a covered card becomes active.
   useEffect(() => {
     if (!isActive) {
       return undefined;
@@ -57,9 +57,9 @@ export function useCardSession(sectionPlay: SectionPlay): CardSessionControls {
     speakIntroduction();
     return () => {
       stopSequence();
-      dispatchEvent({ type: 'playbackEnded' });
+      visit.dispatchEvent({ type: 'playbackEnded' });
     };
-  }, [isActive, dispatchEvent, stopSequence]);
+  }, [isActive, visit, stopSequence]);
 
   const handleIdle = useCallback(() => {
     speakPrompt();
@@ -72,16 +72,7 @@ export function useCardSession(sectionPlay: SectionPlay): CardSessionControls {
   // A screen reader taps without a touch event, so every change of the session counts as a touch.
   useEffect(restartIdleTimer, [session, restartIdleTimer]);
 
-  useTimeout(isActive && session.phase === 'answered', durationsMs.autoAdvance, () =>
-    dispatchEvent({ type: 'advanceDelayElapsed' }),
-  );
-  const mustAdvance = isActive && isReadyToAdvance(session);
-  const advanceCard = useEffectEvent(() => moveToCard(card.order + 1, 'autoAdvance'));
-  useEffect(() => {
-    if (mustAdvance) {
-      advanceCard();
-    }
-  }, [mustAdvance]);
+  useAutoAdvance(sectionPlay, session, isActive);
 
   function replayPrompt(): void {
     speakPrompt();

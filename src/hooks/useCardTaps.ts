@@ -1,5 +1,5 @@
 import { durationsMs } from '../config/durations';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import { saveWrongTap } from '../state/recordActions';
 import {
   getCountSequence,
@@ -17,18 +17,18 @@ export interface CardTaps {
   tapOption: (optionId: string) => void;
 }
 
-/** Returns the tap handlers of the current card. Each calls the player before it saves or renders. */
+/** Returns the tap handlers of the current card. Each calls the player synchronously. */
 export function useCardTaps(
-  { visit, completeCurrentCard, moveToCard }: SectionPlay,
+  { visit, completeCurrentCard, showPendingReward }: SectionPlay,
   playSequence: ScreenAudio['playSequence'],
 ): CardTaps {
   const { card, sessionStore, touchArbiter, dispatchEvent } = visit;
-  const { records, services, pickPraise } = useAppRuntime();
+  const { recordStore, services, pickPraise } = useAppRuntime();
 
   function isAcceptingTaps(): boolean {
     const isInputGuarded =
-      visit.arrival === 'autoAdvance' &&
-      performance.now() - visit.arrivedAtMs < durationsMs.inputGuard;
+      visit.trigger === 'autoAdvance' &&
+      performance.now() - visit.openedAtMs < durationsMs.inputGuard;
     return sessionStore.getState().phase === 'waiting' && !isInputGuarded;
   }
 
@@ -38,16 +38,16 @@ export function useCardTaps(
 
   function handleCorrectOption(): void {
     const praise = pickPraise();
-    playSequence(getPraiseSequence(card, praise, records.getState()), handlePlaybackEnd);
+    playSequence(getPraiseSequence(card, praise, recordStore.getState()), handlePlaybackEnd);
     dispatchEvent({ type: 'correctOptionTapped', praise });
     completeCurrentCard();
   }
 
   function handleWrongOption(optionId: string): void {
-    playSequence(getTryAgainSequence(card, records.getState()), handlePlaybackEnd);
+    playSequence(getTryAgainSequence(card, recordStore.getState()), handlePlaybackEnd);
     services.haptics.triggerLightImpact();
     dispatchEvent({ type: 'wrongOptionTapped', optionId });
-    saveWrongTap(records, card.id);
+    saveWrongTap(recordStore, card.id);
   }
 
   return {
@@ -55,9 +55,9 @@ export function useCardTaps(
       if (card.mode !== 'listen' || !isAcceptingTaps()) {
         return;
       }
-      playSequence(getListenSequence(card, records.getState()), () => {
+      playSequence(getListenSequence(card, recordStore.getState()), () => {
         completeCurrentCard();
-        moveToCard(card.order, 'manual');
+        showPendingReward();
         handlePlaybackEnd();
       });
       dispatchEvent({ type: 'pictureTapped' });
@@ -69,7 +69,7 @@ export function useCardTaps(
       }
       dispatchEvent({ type: 'objectTapped', objectIndex });
       const count = sessionStore.getState().countedIndexes.indexOf(objectIndex) + 1;
-      playSequence(getCountSequence(count, records.getState()));
+      playSequence(getCountSequence(count, recordStore.getState()));
     },
 
     beginOptionTouch: touchArbiter.beginTouch,

@@ -6,7 +6,7 @@ import {
   OPEN_GATE,
   type GateQuestion,
 } from '../domain/gate';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import { updateSettings } from '../state/recordActions';
 
 interface GateQuestionControls {
@@ -19,7 +19,7 @@ interface GateQuestionControls {
 }
 
 export function useGateQuestion(onPass: () => void): GateQuestionControls {
-  const { records } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
   const [question, setQuestion] = useState(() => createGateQuestion());
   const [answer, setAnswer] = useState('');
   const [hasFailed, setHasFailed] = useState(false);
@@ -34,11 +34,11 @@ export function useGateQuestion(onPass: () => void): GateQuestionControls {
     eraseDigit: () => setAnswer(digits => digits.slice(0, -1)),
     submitAnswer() {
       if (Number(answer) === question.product) {
-        updateSettings(records, OPEN_GATE);
+        updateSettings(recordStore, OPEN_GATE);
         onPass();
         return;
       }
-      updateSettings(records, addGateFailure(records.getState().settings, new Date()));
+      updateSettings(recordStore, addGateFailure(recordStore.getState().settings, new Date()));
       setQuestion(createGateQuestion(question));
       setAnswer('');
       setHasFailed(true);

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import type { Clip } from '../voice/clips';
 
 export function useIsPlaying(clipKind: Clip['kind']): boolean {

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
 import { getLockoutRemainingMs, getLockoutUpdate } from '../domain/gate';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import { updateSettings } from '../state/recordActions';
 import { useInterval } from './useInterval';
 
@@ -8,7 +8,7 @@ const TICK_INTERVAL_MS = 250;
 
 /** Returns the milliseconds left of the gate's lockout, and stores its end when they run out. */
 export function useLockoutCountdown(gateLockedUntil: string): number {
-  const { records } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
   const [now, setNow] = useState(() => new Date());
   useInterval(TICK_INTERVAL_MS, () => setNow(new Date()));
 
@@ -16,9 +16,9 @@ export function useLockoutCountdown(gateLockedUntil: string): number {
   useLayoutEffect(() => {
     const gateState = getLockoutUpdate(gateLockedUntil, now);
     if (gateState) {
-      updateSettings(records, gateState);
+      updateSettings(recordStore, gateState);
     }
-  }, [gateLockedUntil, now, records]);
+  }, [gateLockedUntil, now, recordStore]);
 
   return getLockoutRemainingMs(gateLockedUntil, now);
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { MicrophoneStatus } from '../services/audio';
-import { useAppRuntime } from '../state/appRuntime';
+import { ignoreRejection } from '../services/ignoreRejection';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import { useAppStateListener } from './useAppStateListener';
 
 interface MicrophoneAccess {
@@ -12,7 +13,7 @@ interface MicrophoneAccess {
 
 /** Asks for the microphone once on mount if it can be asked for, and checks again on every resume. */
 export function useMicrophoneAccess(): MicrophoneAccess {
-  const { services, parentPass } = useAppRuntime();
+  const { services, parentSession } = useAppRuntime();
   const permission = services.microphonePermission;
   const [status, setStatus] = useState<MicrophoneStatus | null>(null);
   const isRequesting = useRef(false);
@@ -26,13 +27,13 @@ export function useMicrophoneAccess(): MicrophoneAccess {
       const currentStatus = await permission.checkStatus();
       setStatus(currentStatus);
       if (currentStatus === 'requestable') {
-        setStatus(await parentPass.keepDuringDialog(() => permission.requestAccess()));
+        setStatus(await parentSession.extendTimeoutDuring(() => permission.requestAccess()));
       }
     } catch {
       setStatus('unavailable');
     }
     isRequesting.current = false;
-  }, [permission, parentPass]);
+  }, [permission, parentSession]);
 
   useEffect(() => {
     requestAccess();
@@ -53,7 +54,7 @@ export function useMicrophoneAccess(): MicrophoneAccess {
 
   function openSystemSettings(): void {
     // After a rejection the explanation, which names system settings, stays on screen.
-    Promise.allSettled([permission.openSystemSettings()]);
+    ignoreRejection(permission.openSystemSettings());
   }
 
   return { status, resolveAccess: status === 'denied' ? openSystemSettings : requestAccess };

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
-import type { AppNavigation, PlayPosition } from '../config/routes';
+import type { PlayPosition } from '../config/playPosition';
+import type { AppNavigation } from '../config/routes';
 import { getSection } from '../content/lookup';
-import { getPlayDestination, type PlayDestination } from '../domain/cardAccess';
+import type { PlayDestination } from '../domain/cardAccess';
 import { countCompletedCards } from '../domain/progress';
-import { useAppRuntime } from '../state/appRuntime';
-import { useIsScreenActive } from './useIsScreenActive';
-import { useLocalDate } from './useLocalDate';
-import { useRecords } from './useRecords';
+import { useAppRuntime } from '../state/appRuntimeContext';
 
 /**
  * Returns a function that replaces Card play, Locked or Break with `destination`. At most one of
@@ -18,7 +15,7 @@ export function usePlayNavigation(): (
   position: PlayPosition,
 ) => void {
   const navigation = useNavigation<AppNavigation>();
-  const { records } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
 
   return (destination, position) => {
     if (!navigation.isFocused()) {
@@ -29,27 +26,8 @@ export function usePlayNavigation(): (
       return;
     }
     const { bandId, cardIds } = getSection(position.sectionId);
-    const isComplete = countCompletedCards(records.getState().progress, cardIds) === cardIds.length;
+    const isComplete =
+      countCompletedCards(recordStore.getState().progress, cardIds) === cardIds.length;
     navigation.popTo('SectionList', { bandId, isCelebrating: isComplete });
   };
-}
-
-/** Leaves `currentScreen` as soon as `position` leads elsewhere, unless `isSuspended`. */
-export function usePlayRedirect(
-  currentScreen: PlayDestination,
-  position: PlayPosition,
-  isSuspended: boolean = false,
-): void {
-  const openDestination = usePlayNavigation();
-  const isActive = useIsScreenActive();
-  const localDate = useLocalDate();
-  const destination = useRecords(records => getPlayDestination(position, records, localDate));
-  const mustRedirect = isActive && !isSuspended && destination !== currentScreen;
-
-  const handleRedirect = useEffectEvent(() => openDestination(destination, position));
-  useEffect(() => {
-    if (mustRedirect) {
-      handleRedirect();
-    }
-  }, [mustRedirect]);
 }

@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 import { getLocalDate } from '../domain/localDate';
 import { getSaveDelayMs } from '../domain/playTime';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import { savePlayTime } from '../state/recordActions';
 import { useActiveEffect } from './useActiveEffect';
 
 /** Adds monotonic elapsed time to today's play day while the screen is active. It renders nothing. */
 export function usePlayTimer(): void {
-  const { records } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
 
   const startTimer = useCallback(() => {
     let savedUntilMs = performance.now();
@@ -18,14 +18,14 @@ export function usePlayTimer(): void {
       const seconds = Math.round((performance.now() - savedUntilMs) / 1000);
       if (seconds > 0) {
         savedUntilMs += seconds * 1000;
-        savePlayTime(records, intervalDate, seconds);
+        savePlayTime(recordStore, intervalDate, seconds);
       }
     }
 
     function startInterval(): void {
       const now = new Date();
       intervalDate = getLocalDate(now);
-      const delayMs = getSaveDelayMs(records.getState(), now);
+      const delayMs = getSaveDelayMs(recordStore.getState(), now);
       timeout = setTimeout(() => {
         saveInterval();
         startInterval();
@@ -37,6 +37,6 @@ export function usePlayTimer(): void {
       clearTimeout(timeout);
       saveInterval();
     };
-  }, [records]);
+  }, [recordStore]);
   useActiveEffect(startTimer);
 }

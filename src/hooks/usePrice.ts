@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import type { PriceResult } from '../state/purchaseFlow';
 
 /** Loads the store's price. `priceResult` is null while it loads. */

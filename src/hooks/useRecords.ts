@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import type { StoredRecords } from '../domain/records';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 
 /** Returns the result of `selectValue`, and re-renders only when its identity changes. */
 export function useRecords<Value>(selectValue: (records: StoredRecords) => Value): Value {
-  return useStore(useAppRuntime().records, selectValue);
+  return useStore(useAppRuntime().recordStore, selectValue);
 }

@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import type { Clip } from '../voice/clips';
 import type { SequenceEndListener } from '../voice/playbackQueue';
 import { useActiveEffect } from './useActiveEffect';
@@ -22,7 +22,8 @@ export function useScreenAudio(): ScreenAudio {
   );
   const stopSequence = useCallback(() => cancelSequence.current?.(), []);
 
-  useActiveEffect(useCallback(() => stopSequence, [stopSequence]));
+  const stopOnCleanUp = useCallback(() => stopSequence, [stopSequence]);
+  useActiveEffect(stopOnCleanUp);
 
   return { playSequence, stopSequence };
 }

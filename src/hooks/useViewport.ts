@@ -1,7 +1,8 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const TABLET_MIN_SIDE = 600;
-const TABLET_SCALE = 1.25;
+const PHONE_SCALES = { scale: 1, displayScale: 1 };
+const TABLET_SCALES = { scale: 1.25, displayScale: 1.55 };
 const SHORT_WINDOW_MAX_HEIGHT = 500;
 
 /** The window inside its safe-area insets. */
@@ -13,6 +14,8 @@ export interface Viewport {
   isShort: boolean;
   /** Multiplies the size of controls, gaps and text on child screens. */
   scale: number;
+  /** Multiplies display text and wide margins, which grow more than controls do. */
+  displayScale: number;
 }
 
 export function useViewport(): Viewport {
@@ -26,6 +29,6 @@ export function useViewport(): Viewport {
     height,
     isWide,
     isShort: isWide && height < SHORT_WINDOW_MAX_HEIGHT,
-    scale: Math.min(width, height) >= TABLET_MIN_SIDE ? TABLET_SCALE : 1,
+    ...(Math.min(width, height) >= TABLET_MIN_SIDE ? TABLET_SCALES : PHONE_SCALES),
   };
 }

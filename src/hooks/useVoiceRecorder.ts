@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Card } from '../content/types';
 import { findRecording } from '../domain/recordings';
 import type { VoiceRecording } from '../domain/records';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 import type { TakeResult } from '../state/recordingFlow';
 import { getRecordingClip } from '../voice/clips';
 import { useIsPlaying } from './useIsPlaying';

@@ -20,7 +20,7 @@ import { PurchaseScreen } from '../screens/PurchaseScreen';
 import { SectionListScreen } from '../screens/SectionListScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { VoiceRecorderScreen } from '../screens/VoiceRecorderScreen';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -28,7 +28,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 const GATE_TARGETS: string[] = ['Settings', 'Purchase'] satisfies RouteParams['Gate']['target'][];
 
 export function AppNavigator(): ReactElement {
-  const { parentPass } = useAppRuntime();
+  const { parentSession } = useAppRuntime();
   const navigation = useNavigationContainerRef<RouteParams>();
   const isMotionReduced = useReducedMotion();
 
@@ -41,7 +41,7 @@ export function AppNavigator(): ReactElement {
   }
 
   useAppStateListener(appState => {
-    if (parentPass.trackAppState(appState) === 'expired') {
+    if (parentSession.trackAppState(appState) === 'expired') {
       closeParentScreens();
     }
   });

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getHeaderHeight } from '../components/common/ChildHeader';
 import { ChildScreen } from '../components/common/ChildScreen';
-import { getPageSize, PagedStage } from '../components/common/PagedStage';
-import { PageStrip } from '../components/common/PageStrip';
+import { getPageSize, PagerLayout } from '../components/common/PagerLayout';
+import { WindowedPager } from '../components/common/WindowedPager';
 import { TitleHeader } from '../components/common/TitleHeader';
 import { AlbumPage } from '../components/rewards/AlbumPage';
 import { PageDots } from '../components/rewards/PageDots';
@@ -63,7 +63,7 @@ export function AlbumScreen(): ReactElement {
       <TitleHeader title={t('album.title')} badgeWidth={STICKER_COUNT_WIDTH * viewport.scale}>
         <StickerCount earnedCount={earnedCount} />
       </TitleHeader>
-      <PagedStage
+      <PagerLayout
         pageName="page"
         previousLabel={t('album.previousPage')}
         nextLabel={t('album.nextPage')}
@@ -71,7 +71,7 @@ export function AlbumScreen(): ReactElement {
         onNext={pageIndex < LAST_PAGE_INDEX ? () => setPageIndex(pageIndex + 1) : null}
         indicator={<PageDots pageCount={PAGES.length} pageIndex={pageIndex} />}
       >
-        <PageStrip
+        <WindowedPager
           pageCount={PAGES.length}
           pageIndex={pageIndex}
           onSwipe={setPageIndex}
@@ -84,7 +84,7 @@ export function AlbumScreen(): ReactElement {
             />
           )}
         />
-      </PagedStage>
+      </PagerLayout>
     </ChildScreen>
   );
 }

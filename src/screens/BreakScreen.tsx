@@ -14,22 +14,23 @@ import type { ScreenProps } from '../config/routes';
 import { colors, fontSizes, spacing } from '../config/theme';
 import { phrases } from '../content/phrases';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { usePlayRedirect } from '../hooks/usePlayNavigation';
+import { usePlayRedirect } from '../hooks/usePlayRedirect';
 import { useViewport } from '../hooks/useViewport';
 
 export function BreakScreen({ route }: ScreenProps<'Break'>): ReactElement {
   const { t } = useTranslation();
-  const { width, height, isShort, scale } = useViewport();
+  const { width, height, isWide, displayScale } = useViewport();
   usePlayRedirect('Break', route.params);
   useAnnouncement(phrases.breakTime.audio);
 
-  const pictureSize = Math.min(width - 2 * spacing.screen, height * (isShort ? 0.7 : 0.48));
-  const textWidth = isShort ? width / 2 : width - 2 * spacing.screen;
-  const textScale = scale * scale;
+  const pictureSize = isWide
+    ? Math.min(width * 0.42, height * 0.58)
+    : Math.min(width * 0.92, height * 0.48);
+  const textWidth = isWide ? width / 2 : width - 2 * spacing.screen;
 
   return (
     <ChildScreen scene={breakScene} isDark>
-      <Starfield width={width} height={height * (isShort ? 0.3 : 0.5)} />
+      <Starfield width={width} height={height * (isWide ? 0.3 : 0.5)} />
       <ChildHeader>
         <HomeButton />
         <GearButton isOnDarkScene />
@@ -38,7 +39,8 @@ export function BreakScreen({ route }: ScreenProps<'Break'>): ReactElement {
         testID="break-message"
         style={[
           layoutStyles.centeredFill,
-          isShort ? layoutStyles.horizontal : { marginBottom: height * 0.2 },
+          isWide && layoutStyles.horizontal,
+          { marginBottom: height * 0.2 },
         ]}
       >
         <SleepingTuki size={pictureSize} />
@@ -48,18 +50,18 @@ export function BreakScreen({ route }: ScreenProps<'Break'>): ReactElement {
             weight="black"
             align="center"
             color={colors.white}
-            size={fontSizes.headline * textScale}
+            size={fontSizes.headline * displayScale}
             width={textWidth}
-            height={58 * textScale}
+            height={58 * displayScale}
           >
             {t('break.title')}
           </FittedText>
           <FittedText
             align="center"
             color={colors.nightText}
-            size={fontSizes.body * textScale}
+            size={fontSizes.body * displayScale}
             width={textWidth}
-            height={30 * textScale}
+            height={30 * displayScale}
           >
             {t('break.message')}
           </FittedText>

@@ -6,14 +6,14 @@ import { getPromptBarHeight, PromptBar } from '../components/cards/PromptBar';
 import { ChildHeader, getHeaderHeight } from '../components/common/ChildHeader';
 import { ChildScreen } from '../components/common/ChildScreen';
 import { GearButton } from '../components/common/GearButton';
-import { getPageSize, PagedStage } from '../components/common/PagedStage';
+import { getPageSize, PagerLayout } from '../components/common/PagerLayout';
 import { RoundButton } from '../components/common/RoundButton';
 import { StickerReward } from '../components/rewards/StickerReward';
 import { bandThemes } from '../config/bandThemes';
 import type { ScreenProps } from '../config/routes';
 import { getSection } from '../content/lookup';
 import { useCardSession } from '../hooks/useCardSession';
-import { usePlayRedirect } from '../hooks/usePlayNavigation';
+import { usePlayRedirect } from '../hooks/usePlayRedirect';
 import { usePlayTimer } from '../hooks/usePlayTimer';
 import { useSectionPlay } from '../hooks/useSectionPlay';
 import { useViewport } from '../hooks/useViewport';
@@ -60,7 +60,7 @@ export function CardPlayScreen({ navigation, route }: ScreenProps<'CardPlay'>): 
         <GearButton />
       </ChildHeader>
       {!viewport.isShort && promptBar}
-      <PagedStage
+      <PagerLayout
         pageName="card"
         previousLabel={t('play.previousCard')}
         nextLabel={t('play.nextCard')}
@@ -75,7 +75,7 @@ export function CardPlayScreen({ navigation, route }: ScreenProps<'CardPlay'>): 
           taps={taps}
           onSwipe={selectedIndex => moveToCard(selectedIndex, 'manual')}
         />
-      </PagedStage>
+      </PagerLayout>
     </ChildScreen>
   );
 }

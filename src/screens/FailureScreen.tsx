@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { InsetView } from '../components/common/InsetView';
 import { ActionButton } from '../components/parent/buttons';
 import { EmptyState } from '../components/parent/EmptyState';
-import { ParentColumn, parentStyles } from '../components/parent/ParentScreen';
+import { ParentColumn } from '../components/parent/ParentColumn';
+import { parentStyles } from '../components/parent/parentStyles';
 
 interface FailureScreenProps {
   failure: 'unreadable' | 'crash';

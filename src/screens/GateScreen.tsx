@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GateLockout } from '../components/parent/gate/GateLockout';
 import { GateQuestionView } from '../components/parent/gate/GateQuestionView';
-import { ParentColumn, ParentScreen, parentStyles } from '../components/parent/ParentScreen';
+import { ParentColumn } from '../components/parent/ParentColumn';
+import { ParentScreen } from '../components/parent/ParentScreen';
+import { parentStyles } from '../components/parent/parentStyles';
 import type { ScreenProps } from '../config/routes';
 import { useRecords } from '../hooks/useRecords';
 

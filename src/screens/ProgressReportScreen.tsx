@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/parent/EmptyState';
-import { ParentColumn, ParentScreen, parentStyles } from '../components/parent/ParentScreen';
+import { ParentColumn } from '../components/parent/ParentColumn';
+import { ParentScreen } from '../components/parent/ParentScreen';
+import { parentStyles } from '../components/parent/parentStyles';
 import { CompletionPanel } from '../components/parent/report/CompletionPanel';
 import { PracticePanel } from '../components/parent/report/PracticePanel';
 import { WeekChart } from '../components/parent/report/WeekChart';

@@ -21,14 +21,14 @@ import { getLocalDate } from '../domain/localDate';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useContentText } from '../hooks/useContentText';
 import { useViewport } from '../hooks/useViewport';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 
 const BADGE_WIDTH = 60;
 const MAX_TILE_SIDE = 300;
 
 export function SectionListScreen({ navigation, route }: ScreenProps<'SectionList'>): ReactElement {
   const { bandId, isCelebrating = false } = route.params;
-  const { records } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
   const getText = useContentText();
   const viewport = useViewport();
   const { scale } = viewport;
@@ -40,9 +40,13 @@ export function SectionListScreen({ navigation, route }: ScreenProps<'SectionLis
   function openSection(section: Section): void {
     const position = {
       sectionId: section.id,
-      cardIndex: getOpeningCardIndex(section, records.getState()),
+      cardIndex: getOpeningCardIndex(section, recordStore.getState()),
     };
-    const destination = getPlayDestination(position, records.getState(), getLocalDate(new Date()));
+    const destination = getPlayDestination(
+      position,
+      recordStore.getState(),
+      getLocalDate(new Date()),
+    );
     if (destination !== 'SectionList') {
       navigation.navigate(destination, position);
     }

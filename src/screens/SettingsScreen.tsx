@@ -3,20 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '../components/parent/Notice';
 import { Panel } from '../components/parent/Panel';
-import { ParentColumn, ParentScreen } from '../components/parent/ParentScreen';
+import { ParentColumn } from '../components/parent/ParentColumn';
+import { ParentScreen } from '../components/parent/ParentScreen';
 import { DailyLimitPanel } from '../components/parent/settings/DailyLimitPanel';
 import { LinkRow } from '../components/parent/settings/LinkRow';
 import { NarrationPanel } from '../components/parent/settings/NarrationPanel';
 import { ResetPanel } from '../components/parent/settings/ResetPanel';
 import type { ScreenProps } from '../config/routes';
+import { hasFullAccess } from '../domain/entitlement';
 import { useRecords } from '../hooks/useRecords';
-import { useAppRuntime } from '../state/appRuntime';
+import { useAppRuntime } from '../state/appRuntimeContext';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const hasSaveFailure = useStore(useAppRuntime().writer.status, status => status.hasSaveFailure);
   const recordingCount = useRecords(records => records.recordings.length);
-  const hasFullAccess = useRecords(records => records.entitlement.state === 'full');
+  const isUnlocked = useRecords(records => hasFullAccess(records.entitlement));
   return (
     <ParentScreen title={t('settings.title')}>
       <ParentColumn>
@@ -45,10 +47,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('ProgressReport')}
           />
           <LinkRow
-            icon={hasFullAccess ? 'unlock' : 'lock'}
+            icon={isUnlocked ? 'unlock' : 'lock'}
             tint="violet"
             title={t('purchase.title')}
-            caption={t(hasFullAccess ? 'settings.unlockedCaption' : 'settings.purchaseCaption')}
+            caption={t(isUnlocked ? 'settings.unlockedCaption' : 'settings.purchaseCaption')}
             testID="open-full-version"
             onPress={() => navigation.navigate('Purchase')}
           />

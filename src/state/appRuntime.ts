@@ -1,10 +1,9 @@
-import { createContext } from 'react';
-import type { SpokenLine } from '../content/types';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SpokenLine, Sticker } from '../content/types';
 import type { AppServices } from '../services/appServices';
-import { useRequiredContext } from '../services/useRequiredContext';
 import { createPlaybackQueue, type PlaybackQueue } from '../voice/playbackQueue';
 import { createPraisePicker } from '../voice/praisePicker';
-import { createParentPass, type ParentPass } from './parentPass';
+import { createParentSession, type ParentSession } from './parentSession';
 import { createPurchaseFlow, type PurchaseFlow } from './purchaseFlow';
 import { createRecordingFlow, type RecordingFlow } from './recordingFlow';
 import { loadRecordStore, type RecordStore } from './recordStore';
@@ -13,37 +12,34 @@ import { createStorageWriter, type StorageWriter } from './storageWriter';
 /** All mutable state of one running app. */
 export interface AppRuntime {
   services: AppServices;
-  records: RecordStore;
+  recordStore: RecordStore;
   writer: StorageWriter;
   playback: PlaybackQueue;
-  parentPass: ParentPass;
+  parentSession: ParentSession;
   purchaseFlow: PurchaseFlow;
   recordingFlow: RecordingFlow;
+  /** A sticker that is saved but whose reward has not been shown. It outlives Card play. */
+  pendingReward: StoreApi<{ sticker: Sticker | null }>;
   pickPraise: () => SpokenLine;
 }
 
 /** Rejects when the stored records cannot be read. */
 export async function loadAppRuntime(services: AppServices): Promise<AppRuntime> {
   const writer = createStorageWriter(services.storage);
-  const records = await loadRecordStore(services.storage, writer, services.deviceLanguage);
+  const recordStore = await loadRecordStore(services.storage, writer, services.deviceLanguage);
   const playback = createPlaybackQueue(services.audioPlayer);
-  const parentPass = createParentPass();
-  const recordingFlow = createRecordingFlow({ services, records, writer, playback });
+  const parentSession = createParentSession();
+  const recordingFlow = createRecordingFlow({ services, recordStore, writer, playback });
   await recordingFlow.pruneMissingRecordings();
   return {
     services,
-    records,
+    recordStore,
     writer,
     playback,
-    parentPass,
-    purchaseFlow: createPurchaseFlow({ services, records, writer, parentPass }),
+    parentSession,
+    purchaseFlow: createPurchaseFlow({ services, recordStore, writer, parentSession }),
     recordingFlow,
+    pendingReward: createStore(() => ({ sticker: null })),
     pickPraise: createPraisePicker(),
   };
-}
-
-export const AppRuntimeContext = createContext<AppRuntime | null>(null);
-
-export function useAppRuntime(): AppRuntime {
-  return useRequiredContext(AppRuntimeContext, 'AppRuntimeContext');
 }

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PlayPosition } from '../config/routes';
+import type { PlayPosition } from '../config/playPosition';
 import { getSectionCards } from '../content/lookup';
 import type { Card } from '../content/types';
 import {
@@ -11,14 +11,14 @@ import {
 import { createTouchArbiter, type TouchArbiter } from '../domain/touchArbiter';
 
 /** How a card became current. */
-export type Arrival = 'manual' | 'autoAdvance';
+export type CardChangeTrigger = 'manual' | 'autoAdvance';
 
 /** Lasts while one card is current. */
 export interface CardVisit {
   card: Card;
-  arrival: Arrival;
+  trigger: CardChangeTrigger;
   /** Monotonic time. */
-  arrivedAtMs: number;
+  openedAtMs: number;
   /** A store, so that a second tap in the same frame sees the result of the first. */
   sessionStore: StoreApi<CardSession>;
   touchArbiter: TouchArbiter;
@@ -27,7 +27,7 @@ export interface CardVisit {
 
 export function createCardVisit(
   { sectionId, cardIndex }: PlayPosition,
-  arrival: Arrival,
+  trigger: CardChangeTrigger,
 ): CardVisit {
   const card = getSectionCards(sectionId)[cardIndex];
   if (card === undefined) {
@@ -36,8 +36,8 @@ export function createCardVisit(
   const sessionStore = createStore(() => INITIAL_CARD_SESSION);
   return {
     card,
-    arrival,
-    arrivedAtMs: performance.now(),
+    trigger,
+    openedAtMs: performance.now(),
     sessionStore,
     touchArbiter: createTouchArbiter(),
     dispatchEvent: event => sessionStore.setState(session => reduceCardSession(session, event)),

@@ -1,9 +1,11 @@
 import pTimeout, { TimeoutError } from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { durationsMs } from '../config/durations';
+import { hasFullAccess } from '../domain/entitlement';
 import type { AppServices } from '../services/appServices';
 import { BillingError, type BillingErrorReason, type Order } from '../services/billing';
-import type { ParentPass } from './parentPass';
+import { ignoreRejection } from '../services/ignoreRejection';
+import type { ParentSession } from './parentSession';
 import { updateEntitlement } from './recordActions';
 import type { RecordStore } from './recordStore';
 import type { StorageWriter } from './storageWriter';
@@ -36,9 +38,9 @@ export interface PurchaseFlow {
 
 interface PurchaseDependencies {
   services: Pick<AppServices, 'billing' | 'network'>;
-  records: RecordStore;
+  recordStore: RecordStore;
   writer: StorageWriter;
-  parentPass: ParentPass;
+  parentSession: ParentSession;
 }
 
 function getErrorReason(error: unknown): BillingErrorReason | 'timedOut' {
@@ -56,9 +58,9 @@ function getAccessFailure(error: unknown): 'offline' | 'storeUnavailable' | null
 
 export function createPurchaseFlow({
   services,
-  records,
+  recordStore,
   writer,
-  parentPass,
+  parentSession,
 }: PurchaseDependencies): PurchaseFlow {
   const { billing, network } = services;
   const status = createStore<PurchaseStatus>(() => ({ activity: 'idle', notice: null }));
@@ -70,16 +72,20 @@ export function createPurchaseFlow({
     return pTimeout(startCall(), { milliseconds: durationsMs.billingTimeout });
   }
 
+  function openStoreSheet<Result>(startCall: () => Promise<Result>): Promise<Result> {
+    return parentSession.extendTimeoutDuring(() => callStore(startCall));
+  }
+
   function endActivity(notice: PurchaseNotice | null): void {
     status.setState({ activity: 'idle', notice });
   }
 
   async function confirmOrder({ orderId }: Order): Promise<void> {
-    updateEntitlement(records, { type: 'purchaseConfirmed', orderId });
+    updateEntitlement(recordStore, { type: 'purchaseConfirmed', orderId });
     endActivity(null);
     await writer.waitUntilSaved();
     // After a rejection, the ownership check of the next launch or resume acknowledges again.
-    await Promise.allSettled([billing.acknowledgeOrders()]);
+    await ignoreRejection(billing.acknowledgeOrders());
   }
 
   async function checkOwnership(): Promise<void> {
@@ -91,8 +97,8 @@ export function createPurchaseFlow({
   }
 
   function startPurchase(): Promise<Order> {
-    updateEntitlement(records, { type: 'purchaseStarted' });
-    const purchase = parentPass.keepDuringDialog(() => billing.buy());
+    updateEntitlement(recordStore, { type: 'purchaseStarted' });
+    const purchase = billing.buy();
     purchase.catch(error => {
       // The store's own answer, however late, replaces the timeout notice.
       if (status.getState().notice === 'timedOut') {
@@ -122,7 +128,7 @@ export function createPurchaseFlow({
       }
       status.setState({ activity: 'buying', notice: null });
       try {
-        await confirmOrder(await callStore(startPurchase));
+        await confirmOrder(await openStoreSheet(startPurchase));
       } catch (error) {
         if (error instanceof TimeoutError) {
           // Android suspends timers under the store sheet, so this timeout can race a payment.
@@ -131,8 +137,10 @@ export function createPurchaseFlow({
             message: false,
           });
         }
-        updateEntitlement(records, { type: 'purchaseAbandoned' });
-        endActivity(records.getState().entitlement.state === 'full' ? null : getErrorReason(error));
+        updateEntitlement(recordStore, { type: 'purchaseAbandoned' });
+        endActivity(
+          hasFullAccess(recordStore.getState().entitlement) ? null : getErrorReason(error),
+        );
       }
     },
 
@@ -142,7 +150,7 @@ export function createPurchaseFlow({
       }
       status.setState({ activity: 'restoring', notice: null });
       try {
-        const order = await callStore(() => parentPass.keepDuringDialog(() => billing.restore()));
+        const order = await openStoreSheet(() => billing.restore());
         if (order) {
           await confirmOrder(order);
         } else {
@@ -155,7 +163,7 @@ export function createPurchaseFlow({
 
     async openStoreRedemption() {
       try {
-        await parentPass.keepDuringDialog(() => billing.redeemStoreCode());
+        await billing.redeemStoreCode();
         await checkOwnership();
       } catch (error) {
         status.setState({ notice: getAccessFailure(error) ?? 'storeSheetFailed' });

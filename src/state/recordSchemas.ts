@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { LANGUAGES } from '../config/languages';
 import { DAILY_LIMIT_MINUTES } from '../domain/playTime';
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const timestamp = v.pipe(v.string(), v.isoTimestamp());
+const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 export const settingsSchema = v.object({
   language: v.picklist(LANGUAGES),
@@ -16,18 +16,18 @@ export const settingsSchema = v.object({
     ),
   ),
   useParentVoice: v.boolean(),
-  gateFailureCount: count,
-  gateLockedUntil: v.nullable(timestamp),
+  gateFailureCount: countSchema,
+  gateLockedUntil: v.nullable(timestampSchema),
 });
 
 export const cardProgressSchema = v.object({
   cardId: v.string(),
   completed: v.boolean(),
-  wrongTaps: count,
-  completedAt: v.nullable(timestamp),
+  wrongTaps: countSchema,
+  completedAt: v.nullable(timestampSchema),
 });
 
-export const earnedStickerSchema = v.object({ stickerId: v.string(), earnedAt: timestamp });
+export const earnedStickerSchema = v.object({ stickerId: v.string(), earnedAt: timestampSchema });
 
 export const progressSchema = v.object({
   cardProgress: v.array(cardProgressSchema),
@@ -36,27 +36,27 @@ export const progressSchema = v.object({
 
 export const playDaySchema = v.object({
   date: v.pipe(v.string(), v.isoDate()),
-  secondsPlayed: count,
-  bonusSeconds: count,
+  secondsPlayed: countSchema,
+  bonusSeconds: countSchema,
 });
 
 export const recordingSchema = v.object({
   cardId: v.string(),
   wordId: v.string(),
   fileName: v.pipe(v.string(), v.regex(/^\w+\.\w+$/)),
-  durationMs: count,
-  createdAt: timestamp,
+  durationMs: countSchema,
+  createdAt: timestampSchema,
 });
 
 export const entitlementSchema = v.object({
   state: v.picklist(['free', 'pending', 'full']),
   source: v.nullable(v.picklist(['purchase', 'offerCode'])),
   orderId: v.nullable(v.string()),
-  unlockedAt: v.nullable(timestamp),
+  unlockedAt: v.nullable(timestampSchema),
 });
 
 export const offerCodeLogEntrySchema = v.object({
   code: v.string(),
-  redeemedAt: timestamp,
+  redeemedAt: timestampSchema,
   result: v.picklist(['ok', 'invalid', 'used']),
 });

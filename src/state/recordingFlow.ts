@@ -6,6 +6,7 @@ import type { Card } from '../content/types';
 import { findRecording, removeRecording } from '../domain/recordings';
 import type { VoiceRecording } from '../domain/records';
 import type { AppServices } from '../services/appServices';
+import { ignoreRejection } from '../services/ignoreRejection';
 import type { PlaybackQueue } from '../voice/playbackQueue';
 import { updateSettings } from './recordActions';
 import type { RecordStore } from './recordStore';
@@ -31,14 +32,14 @@ export interface RecordingFlow {
 
 interface RecordingDependencies {
   services: Pick<AppServices, 'audioRecorder' | 'recordingFiles'>;
-  records: RecordStore;
+  recordStore: RecordStore;
   writer: StorageWriter;
   playback: PlaybackQueue;
 }
 
 export function createRecordingFlow({
   services,
-  records,
+  recordStore,
   writer,
   playback,
 }: RecordingDependencies): RecordingFlow {
@@ -47,7 +48,7 @@ export function createRecordingFlow({
 
   /** A failure leaves only an unreferenced file, which nothing plays. */
   async function discardFile(fileName: string): Promise<void> {
-    await Promise.allSettled([recordingFiles.deleteFile(fileName)]);
+    await ignoreRejection(recordingFiles.deleteFile(fileName));
   }
 
   /** Records until the release or the time limit, and resolves the duration. */
@@ -76,16 +77,18 @@ export function createRecordingFlow({
   }
 
   function saveRecording(recording: VoiceRecording): TakeResult {
-    const { recordings, settings } = records.getState();
+    const { recordings, settings } = recordStore.getState();
     const replacedRecording = findRecording(recordings, recording.wordId);
-    records.setState({ recordings: [...removeRecording(recordings, recording.wordId), recording] });
+    recordStore.setState({
+      recordings: [...removeRecording(recordings, recording.wordId), recording],
+    });
     if (replacedRecording) {
       writer.waitUntilSaved().then(() => discardFile(replacedRecording.fileName));
     }
     if (recordings.length > 0 || settings.useParentVoice) {
       return 'saved';
     }
-    updateSettings(records, { useParentVoice: true });
+    updateSettings(recordStore, { useParentVoice: true });
     return 'savedAndEnabled';
   }
 
@@ -111,14 +114,17 @@ export function createRecordingFlow({
       return take;
     },
     async pruneMissingRecordings() {
-      const listedRecordings = records.getState().recordings;
-      // An unreadable directory says nothing about its files, so a rejection removes no record.
+      const listedRecordings = recordStore.getState().recordings;
       const fileNames = await recordingFiles.listFileNames().catch(() => null);
+      if (fileNames === null) {
+        // The files of an unreadable directory may still exist.
+        return;
+      }
       const missingRecordings = listedRecordings.filter(
-        ({ fileName }) => fileNames?.includes(fileName) === false,
+        ({ fileName }) => !fileNames.includes(fileName),
       );
       if (missingRecordings.length > 0) {
-        records.setState(({ recordings }) => ({
+        recordStore.setState(({ recordings }) => ({
           recordings: difference(recordings, missingRecordings),
         }));
       }
@@ -126,7 +132,9 @@ export function createRecordingFlow({
     async deleteRecording({ wordId, fileName }) {
       await playback.stopPlayback();
       await recordingFiles.deleteFile(fileName);
-      records.setState(({ recordings }) => ({ recordings: removeRecording(recordings, wordId) }));
+      recordStore.setState(({ recordings }) => ({
+        recordings: removeRecording(recordings, wordId),
+      }));
     },
   };
 }

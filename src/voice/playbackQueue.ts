@@ -2,6 +2,7 @@ import pTimeout, { TimeoutError } from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { durationsMs } from '../config/durations';
 import type { AudioPlayer } from '../services/audio';
+import { ignoreRejection } from '../services/ignoreRejection';
 import type { Clip } from './clips';
 
 /** Called when a sequence reaches its end, and not when it is replaced or cancelled. */
@@ -72,7 +73,7 @@ export function createPlaybackQueue(player: AudioPlayer): PlaybackQueue {
     } catch (error) {
       if (error instanceof TimeoutError) {
         // An abandoned call can still take effect, and the requested step must then replace it.
-        Promise.allSettled([call]).then(() => {
+        ignoreRejection(call).then(() => {
           submittedStep = step;
           requestStep(requestedStep);
         });
@@ -87,7 +88,8 @@ export function createPlaybackQueue(player: AudioPlayer): PlaybackQueue {
       const step = requestedStep;
       submittedStep = step;
       const hasSucceeded = await callPlayer(step);
-      if (step === null || step !== requestedStep || step !== submittedStep) {
+      const isStepCurrent = step === requestedStep && step === submittedStep;
+      if (step === null || !isStepCurrent) {
         continue;
       }
       if (hasSucceeded) {

@@ -2,7 +2,7 @@ import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaCredit } from '../../../src/content/credits';
 import { assetsDirectory, buildDirectory } from '../../paths';
-import { writeGeneratedModule } from '../generatedModule';
+import { writeGeneratedModule, getImportName } from '../generatedModule';
 import type { Clip } from './rendering/renderBatch';
 import type { Sound } from './soundTable';
 
@@ -23,10 +23,6 @@ export async function writeAudioFiles(clips: Clip[]): Promise<void> {
   await rename(outputDirectory, path.join(stagingDirectory, 'previous'));
   await rename(nextDirectory, outputDirectory);
   await rm(stagingDirectory, { recursive: true });
-}
-
-function getImportName(assetId: string): string {
-  return assetId.replace('/', '_');
 }
 
 export async function writeAudioIndex(clips: Clip[]): Promise<void> {

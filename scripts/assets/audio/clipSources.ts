@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { LANGUAGES, type Language } from '../../../src/config/languages';
+import { getSoundAssetId } from '../../../src/content/assetIds';
 import { cards, stickers } from '../../../src/content/catalog';
 import { narrationLines } from '../../../src/voice/narrationScript';
 import { sourceDirectory } from '../../paths';
@@ -25,7 +26,7 @@ export function getCatalogSoundIds(): string[] {
 }
 
 export function getSoundSource({ soundId, flacPath, edit }: Sound): ClipSource {
-  return { kind: 'sound', assetId: `sounds/${soundId}`, filePath: flacPath, edit };
+  return { kind: 'sound', assetId: getSoundAssetId(soundId), filePath: flacPath, edit };
 }
 
 /** Returns the source of every line in every language: its studio file, or else its text. */

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { writeAudioFiles, writeAudioIndex, writeSoundCredits } from './audioOutput';
 import { openClipCache } from './clipCache';
 import { getCatalogSoundIds, getSoundSource, listNarrationSources } from './clipSources';
@@ -24,7 +25,7 @@ export async function generateAudio(): Promise<void> {
   await writeSoundCredits(sounds);
 
   const studioCount = sources.filter(({ kind }) => kind === 'studio').length;
-  const megabytes = clips.reduce((total, { mp3 }) => total + mp3.length, 0) / 1e6;
+  const megabytes = sumBy(clips, ({ mp3 }) => mp3.length) / 1e6;
   console.log(
     `Audio: wrote ${clips.length} clips (${studioCount} from studio files), ${megabytes.toFixed(2)} MB`,
   );

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { availableParallelism } from 'node:os';
 import pMap, { pMapSkip } from 'p-map';
 import type { ClipCache } from './clipCache';
@@ -5,12 +6,6 @@ import { renderBatch, type Clip, type ClipSource } from './rendering/renderBatch
 
 /** Festival takes longer to load a voice than to speak a line, so one process serves a batch. */
 const BATCH_SIZE = 40;
-
-function splitIntoBatches(sources: ClipSource[]): ClipSource[][] {
-  return Array.from({ length: Math.ceil(sources.length / BATCH_SIZE) }, (_, index) =>
-    sources.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-}
 
 /** Returns the clip of each source, rendering those that are not in `cache`. */
 export async function renderClips(sources: ClipSource[], cache: ClipCache): Promise<Clip[]> {
@@ -24,7 +19,7 @@ export async function renderClips(sources: ClipSource[], cache: ClipCache): Prom
 
   let renderedCount = 0;
   await pMap(
-    splitIntoBatches(uncachedSources),
+    chunk(uncachedSources, BATCH_SIZE),
     async batch => {
       await renderBatch(batch, cache.writeClip);
       renderedCount += batch.length;

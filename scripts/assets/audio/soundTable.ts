@@ -6,7 +6,7 @@ import { sourceDirectory } from '../../paths';
 import type { SoundEdit } from './rendering/mastering';
 
 const soundsDirectory = path.join(sourceDirectory, 'sounds');
-export const soundTablePath = path.join(soundsDirectory, 'sounds.csv');
+const soundTablePath = path.join(soundsDirectory, 'sounds.csv');
 
 const LICENSE_URLS: Record<string, string | null> = {
   'BSD 2-Clause': 'https://opensource.org/license/bsd-2-clause',

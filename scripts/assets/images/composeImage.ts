@@ -53,6 +53,8 @@ export function composeImage(assetId: string): VectorImage {
     }
     case 'icons':
       return createSquareImage(readClayMarkup(pictureId), PICTURE_VIEW_BOX, 288);
+    case 'thumbnails':
+      return createSquareImage(readClayMarkup(pictureId), PICTURE_VIEW_BOX, 144);
     case 'shadows':
       return createSquareImage(readFlatMarkup(pictureId, SHADOW_COLOR), PICTURE_VIEW_BOX, 640);
     case 'stickers':

@@ -4,7 +4,7 @@ import path from 'node:path';
 import pMap from 'p-map';
 import sharp from 'sharp';
 import { assetsDirectory } from '../../paths';
-import { writeGeneratedModule } from '../generatedModule';
+import { writeGeneratedModule, getImportName } from '../generatedModule';
 import { composeImage, type VectorImage } from './composeImage';
 import { listImageAssetIds } from './imageAssetIds';
 
@@ -56,10 +56,6 @@ async function replaceImageFiles(images: RenderedImage[]): Promise<void> {
     await mkdir(path.dirname(outputPath), { recursive: true });
     await writeFile(outputPath, webp);
   }
-}
-
-function getImportName(assetId: string): string {
-  return assetId.replace('/', '_');
 }
 
 async function writeImageIndex(assetIds: string[]): Promise<void> {

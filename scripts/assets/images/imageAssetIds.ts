@@ -1,4 +1,5 @@
 import { bandThemes, breakScene } from '../../../src/config/bandThemes';
+import { getPictureAssetId, getThumbnailAssetId } from '../../../src/content/assetIds';
 import { bands, cards, sections, stickers } from '../../../src/content/catalog';
 import { interfaceImages, tukiImages } from '../../../src/content/interfaceImages';
 import type { Card } from '../../../src/content/types';
@@ -9,8 +10,11 @@ function hasPictureOptions(card: Card): boolean {
 
 function listCardAssetIds(card: Card): string[] {
   const assetIds = [card.imageAsset];
+  if (card.mode !== 'math') {
+    assetIds.push(getThumbnailAssetId(card.wordId));
+  }
   if (hasPictureOptions(card)) {
-    assetIds.push(...card.options.map(optionId => `pictures/${optionId}`));
+    assetIds.push(...card.options.map(getPictureAssetId));
   }
   if (card.mode === 'choose' && card.task === 'shadow') {
     assetIds.push(card.shadowAsset);

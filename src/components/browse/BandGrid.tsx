@@ -21,9 +21,9 @@ interface BandGridProps {
 
 /** The age bands, then the math bands on a row of their own. */
 export function BandGrid({ area, onOpen }: BandGridProps): ReactElement {
-  const { isWide, scale } = useViewport();
+  const { isWide, scale, displayScale } = useViewport();
   const columnCount = isWide ? 6 : 3;
-  const gap = TILE_GAP * scale * scale;
+  const gap = TILE_GAP * displayScale;
   const kindGap = gap + spacing.small * scale;
   const freeWidth = divideLength(area.width, columnCount, gap);
   const freeHeight = divideLength(

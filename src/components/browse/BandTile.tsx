@@ -19,7 +19,7 @@ import { GlyphText } from '../common/ThemedText';
 import { LockBadge } from './LockBadge';
 
 const MAX_PREVIEW_COUNT = 4;
-const BREATH_SCALE = 0.035;
+const PULSE_SCALE = 0.035;
 
 interface BandTileProps {
   band: Band;
@@ -37,13 +37,13 @@ function BandTileView({ band, width, height, onOpen }: BandTileProps): ReactElem
     sections.some(section => hasLockedCards(section, entitlement)),
   );
   const isLastPlayed = useRecords(({ progress }) => getLastPlayedBandId(progress) === band.id);
-  const breath = useLoopProgress({
-    durationMs: durationsMs.tileBreath,
+  const pulse = useLoopProgress({
+    durationMs: durationsMs.tilePulse,
     motion: 'swing',
     isRunning: isLastPlayed,
   });
-  const breathStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: 1 + BREATH_SCALE * breath.get() }],
+  const pulseStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 + PULSE_SCALE * pulse.get() }],
   }));
 
   const name = band.kind === 'age' ? t('browse.ageBandLabel', { title, label: band.label }) : title;
@@ -54,7 +54,7 @@ function BandTileView({ band, width, height, onOpen }: BandTileProps): ReactElem
   const pictureSize = Math.min(width * 0.78, height - EDGE_HEIGHT - 2 * (rowHeight + padding));
 
   return (
-    <Animated.View style={breathStyle}>
+    <Animated.View style={pulseStyle}>
       <SpringPressable
         label={isLocked ? `${name}. ${t('browse.lockBadge')}` : name}
         testID={`band-${band.id}`}
@@ -84,7 +84,7 @@ function BandTileView({ band, width, height, onOpen }: BandTileProps): ReactElem
   );
 }
 
-/** A band on Home. The band that was played last breathes. */
+/** A band on Home. The band that was played last pulses. */
 export const BandTile = memo(BandTileView);
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { INITIAL_CARD_SESSION, type CardSession } from '../../domain/cardSession
 import type { CardTaps } from '../../hooks/useCardTaps';
 import { useRecords } from '../../hooks/useRecords';
 import type { Size } from '../common/gridLayout';
-import { PageStrip } from '../common/PageStrip';
+import { WindowedPager } from '../common/WindowedPager';
 import { CardView } from './CardView';
 
 interface CardPagerProps {
@@ -54,7 +54,7 @@ export function CardPager({
   }
 
   return (
-    <PageStrip
+    <WindowedPager
       pageCount={Math.min(accessibleCount + 1, pages.length)}
       pageIndex={cardIndex}
       onSwipe={onSwipe}

@@ -26,7 +26,7 @@ export function CompareCardView(props: CardViewProps<MathCard>): ReactElement {
   const numeralSize = cell.height * 0.24;
   const objectArea = {
     width: cell.width - 1.5 * gap,
-    height: cell.height - EDGE_HEIGHT - numeralSize - 1.5 * gap,
+    height: cell.height - EDGE_HEIGHT - numeralSize - 2 * gap,
   };
   const objectSize = getRowsOfFiveCellSize(card.mathFacts.answer, objectArea);
 

@@ -29,7 +29,7 @@ export function ListenCardView({
   taps,
 }: CardViewProps<ListenCard>): ReactElement {
   const name = useContentText()(getWord(card.wordId).name);
-  const { isWide, scale } = useViewport();
+  const { isWide, scale, displayScale } = useViewport();
   const isSoundPlaying = useIsPlaying('sound') && session.phase === 'listening';
   const bounce = useLoopProgress({
     durationMs: BOUNCE_DURATION_MS,
@@ -41,7 +41,7 @@ export function ListenCardView({
   }));
 
   const padding = spacing.screen * scale;
-  const nameHeight = Math.min(80 * scale * scale, height * (isWide ? 0.6 : 0.18));
+  const nameHeight = Math.min(88 * displayScale, height * (isWide ? 0.4 : 0.21));
   const innerHeight = height - EDGE_HEIGHT - 2 * padding;
   const circleSize = isWide
     ? Math.min(innerHeight, width * 0.55)
@@ -66,7 +66,7 @@ export function ListenCardView({
         <FittedText
           weight="black"
           align="center"
-          size={fontSizes.display * scale * scale}
+          size={fontSizes.display * displayScale}
           width={nameWidth}
           height={isWide ? 2 * nameHeight : nameHeight}
         >

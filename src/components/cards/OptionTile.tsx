@@ -60,6 +60,8 @@ export function OptionTile({
   return (
     <Animated.View
       testID={`motion-${optionId}`}
+      // Android otherwise fades each layer of the tile separately.
+      needsOffscreenAlphaCompositing={state === 'dimmed'}
       style={[state === 'dimmed' && styles.dimmed, motionStyle]}
     >
       <SpringPressable

@@ -40,7 +40,8 @@ function getBubbleText(
   getText: (text: Localized) => string,
 ): string {
   if (session.praise === null) {
-    return getText(session.isAskingAgain ? phrases.tryAgain.text : card.prompt);
+    const prompt = 'displayedPrompt' in card ? card.displayedPrompt : card.prompt;
+    return getText(session.isAskingAgain ? phrases.tryAgain.text : prompt);
   }
   if ('explanation' in card) {
     return getText(card.explanation.text);
@@ -63,7 +64,7 @@ export function PromptBar({
   const height = getPromptBarHeight(viewport);
   const tukiSize = Math.min(height * 1.08, width * 0.21);
   const paddingLeft = width * 0.04;
-  const textWidth = width - tukiSize - paddingLeft - (targetSizes.child + spacing.medium) * scale;
+  const textWidth = width - tukiSize - paddingLeft - (targetSizes.child + spacing.screen) * scale;
 
   return (
     <View style={[styles.bar, { width, height }]}>
@@ -83,7 +84,7 @@ export function PromptBar({
           testID="prompt-text"
           size={fontSizes.subtitle * scale}
           width={textWidth}
-          height={height - spacing.small}
+          height={height - spacing.screen}
         >
           {getBubbleText(card, session, getText)}
         </FittedText>

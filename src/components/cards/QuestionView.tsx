@@ -23,7 +23,7 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const viewport = useViewport();
   const { panel, options } = getQuestionLayout(props, props.optionIds.length, viewport);
-  const padding = spacing.medium * viewport.scale ** 2;
+  const padding = spacing.medium * viewport.displayScale;
   const area = {
     width: panel.width - 2 * padding,
     height: panel.height - EDGE_HEIGHT - 2 * padding,

@@ -13,7 +13,7 @@ const SMALL_TILE_SIDE = 130;
 
 export function createPictureFace(wordId: string, label: string, cell: Size): OptionFace {
   const side = Math.min(cell.width, cell.height - EDGE_HEIGHT);
-  const size = side * (side < SMALL_TILE_SIDE ? 0.9 : 0.82);
+  const size = side * (side < SMALL_TILE_SIDE ? 0.94 : 0.82);
   return {
     label,
     isColored: false,
@@ -25,7 +25,7 @@ export function createPictureFace(wordId: string, label: string, cell: Size): Op
 export function createGlyphFace(text: string, cell: Size, dotCount: number = 0): OptionFace {
   const fontSize = Math.min(
     cell.height * (dotCount > 0 ? 0.46 : 0.56),
-    (cell.width * 1.15) / Math.max(2, text.length),
+    (cell.width * 1.35) / Math.max(2.35, text.length),
   );
   const dotSize = Math.min(cell.width, cell.height) * 0.115;
   const content = (

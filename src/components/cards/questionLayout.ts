@@ -23,8 +23,8 @@ function getOptionsBeside(area: Size, optionCount: number, gap: number): GridLay
 
 function getOptionsBelow(area: Size, optionCount: number, gap: number): GridLayout {
   const side = Math.min(MAX_OPTION_SIDE, divideLength(area.width, optionCount, gap));
-  const hasRoomForTwoRows = area.height - 2 * (targetSizes.numeral + gap) >= MIN_PANEL_HEIGHT;
-  if (side < targetSizes.numeral && hasRoomForTwoRows) {
+  const canFitTwoRows = area.height - 2 * (targetSizes.numeral + gap) >= MIN_PANEL_HEIGHT;
+  if (side < targetSizes.numeral && canFitTwoRows) {
     return {
       columnCount: 2,
       gap,

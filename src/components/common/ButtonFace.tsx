@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, EDGE_HEIGHT, fontSizes, radii, spacing } from '../../config/theme';
+import { colors, EDGE_HEIGHT, fontSizes, MAX_FONT_SCALE, radii, spacing } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
 
@@ -12,8 +12,8 @@ const TONES = {
 };
 
 const SIZES = {
-  parent: { minHeight: 50, fontSize: fontSizes.body },
-  child: { minHeight: 62, fontSize: fontSizes.subtitle },
+  parent: { minHeight: 50, fontSize: fontSizes.body, maxFontScale: MAX_FONT_SCALE },
+  child: { minHeight: 62, fontSize: fontSizes.subtitle, maxFontScale: 1 },
 };
 
 export interface ButtonFaceProps {
@@ -33,13 +33,19 @@ export function ButtonFace({
   isBusy = false,
 }: ButtonFaceProps): ReactElement {
   const { fill, edgeColor, textColor } = TONES[tone];
-  const { minHeight, fontSize } = SIZES[audience];
+  const { minHeight, fontSize, maxFontScale } = SIZES[audience];
   return (
     <View style={[styles.edge, { backgroundColor: edgeColor }]}>
       <View style={[styles.face, { minHeight, backgroundColor: fill }]}>
         {isBusy && <ActivityIndicator color={textColor} aria-hidden />}
         {icon && <Icon name={icon} size={fontSize * 1.35} color={textColor} />}
-        <ThemedText size={fontSize} color={textColor} align="center" style={styles.label}>
+        <ThemedText
+          size={fontSize}
+          maxFontScale={maxFontScale}
+          color={textColor}
+          align="center"
+          style={styles.label}
+        >
           {label}
         </ThemedText>
       </View>

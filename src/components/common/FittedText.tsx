@@ -23,7 +23,7 @@ export function FittedText({ width, height, size, ...textProps }: FittedTextProp
     <View style={[styles.slot, { width, height }]}>
       <ThemedText
         size={fontSize}
-        maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, fittingSize / fontSize)}
+        maxFontScale={Math.min(MAX_FONT_SCALE, fittingSize / fontSize)}
         {...textProps}
       />
     </View>

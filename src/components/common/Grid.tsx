@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 interface GridProps {
   columnCount: number;
   gap?: number;
-  /** Where an incomplete last row stands. */
+  /** The alignment of an incomplete last row. */
   rowAlignment?: 'center' | 'flex-start';
   children: ReactElement[];
 }

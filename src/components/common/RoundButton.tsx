@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { colors, EDGE_HEIGHT, radii, targetSizes } from '../../config/theme';
 import { useViewport } from '../../hooks/useViewport';
@@ -29,7 +28,7 @@ function RoundButtonView({
   const size = targetSizes.child * useViewport().scale;
   const { fill, edgeColor, iconColor } = TONES[tone];
   return (
-    <SpringPressable {...pressableProps} style={pressableProps.isDisabled && styles.disabled}>
+    <SpringPressable {...pressableProps}>
       <RaisedSurface
         width={size}
         height={size + EDGE_HEIGHT / 2}
@@ -45,11 +44,7 @@ function RoundButtonView({
 
 const MemoizedRoundButton = memo(RoundButtonView);
 
-/** A child's navigation button. A new `onPress`, which every card brings, does not re-render it. */
+/** A child's navigation button. A change of `onPress` does not re-render it. */
 export function RoundButton({ onPress, ...props }: RoundButtonProps): ReactElement {
   return <MemoizedRoundButton {...props} onPress={useLatestCallback(onPress)} />;
 }
-
-const styles = StyleSheet.create({
-  disabled: { opacity: 0.45 },
-});

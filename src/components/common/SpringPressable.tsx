@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useFocusedPress } from '../../hooks/useFocusedPress';
@@ -13,7 +13,6 @@ interface SpringPressableProps {
   onPress: () => void;
   onPressIn?: () => void;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
 }
@@ -27,7 +26,6 @@ export function SpringPressable({
   onPress,
   onPressIn,
   isDisabled = false,
-  style,
   testID,
   children,
 }: SpringPressableProps): ReactElement {
@@ -46,7 +44,6 @@ export function SpringPressable({
       exclusive={false}
       touchSoundDisabled
       testID={testID}
-      style={style}
       onPress={handlePress}
       onPressIn={() => {
         onPressIn?.();
@@ -54,7 +51,16 @@ export function SpringPressable({
       }}
       onPressOut={() => scale.set(withSpring(1, RELEASE_SPRING))}
     >
-      <Animated.View style={scaleStyle}>{children}</Animated.View>
+      <Animated.View
+        needsOffscreenAlphaCompositing={isDisabled}
+        style={[isDisabled && styles.disabled, scaleStyle]}
+      >
+        {children}
+      </Animated.View>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+});

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, fonts, fontSizes, LINE_HEIGHT_RATIO, MAX_FONT_SCALE } from '../../config/theme';
+import { FontScaleContext } from './FontScaleProvider';
 
 export interface ThemedTextProps extends TextProps {
   size?: keyof typeof fontSizes | number;
   weight?: keyof typeof fonts;
   color?: string;
   align?: TextStyle['textAlign'];
+  maxFontScale?: number;
 }
 
 export function ThemedText({
@@ -14,10 +16,13 @@ export function ThemedText({
   weight = 'extraBold',
   color = colors.text,
   align,
+  maxFontScale = MAX_FONT_SCALE,
   style,
   ...textProps
 }: ThemedTextProps): ReactElement {
-  const fontSize = typeof size === 'number' ? size : fontSizes[size];
+  // Scaled here, because Android applies `maxFontSizeMultiplier` to the size but not the line height.
+  const fontScale = Math.min(useContext(FontScaleContext), maxFontScale);
+  const fontSize = (typeof size === 'number' ? size : fontSizes[size]) * fontScale;
   const fontStyle = {
     color,
     fontFamily: fonts[weight],
@@ -25,7 +30,7 @@ export function ThemedText({
     lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO),
     textAlign: align,
   };
-  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[fontStyle, style]} {...textProps} />;
+  return <Text allowFontScaling={false} style={[fontStyle, style]} {...textProps} />;
 }
 
 /** Secondary text. */
@@ -35,5 +40,5 @@ export function MutedText(props: ThemedTextProps): ReactElement {
 
 /** A numeral, letter or sign that is part of a picture, and so is sized by the layout alone. */
 export function GlyphText(props: ThemedTextProps): ReactElement {
-  return <ThemedText weight="black" align="center" allowFontScaling={false} {...props} />;
+  return <ThemedText weight="black" align="center" maxFontScale={1} {...props} />;
 }

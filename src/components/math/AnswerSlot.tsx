@@ -14,10 +14,7 @@ interface AnswerSlotProps {
 export function AnswerSlot({ size, answer }: AnswerSlotProps): ReactElement {
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <View
-      testID="answer-slot"
-      style={[layoutStyles.centered, answer === null ? styles.empty : styles.filled, shape]}
-    >
+    <View style={[layoutStyles.centered, answer === null ? styles.empty : styles.filled, shape]}>
       {answer === null ? (
         <GlyphText size={size * 0.58} color={colors.mutedText}>
           ?

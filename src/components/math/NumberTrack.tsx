@@ -1,36 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { blockColors, colors, radii, spacing } from '../../config/theme';
+import { getShownTerms } from '../../domain/mathFacts';
 import { layoutStyles } from '../common/layoutStyles';
 import { GlyphText } from '../common/ThemedText';
 import { AnswerSlot } from './AnswerSlot';
 import type { MathPictureProps } from './mathPictureProps';
-import { QuantityTower, ROW_PITCH } from './QuantityTower';
-
-/** Counting by twos and tens adds one row per term. Counting on past ten also needs two columns. */
-function getCubesPerRow(step: number, largestTerm: number): number {
-  if (step > 1) {
-    return step;
-  }
-  return largestTerm > 10 ? 2 : 1;
-}
+import { QuantityTower } from './QuantityTower';
+import { getTowerLayout } from './towerLayout';
 
 /** Three terms and a gap on a track, each below a tower that shows its quantity. */
 export function NumberTrack({ card, answer, width, height }: MathPictureProps): ReactElement {
-  const { a: lastTerm, b: step, answer: nextTerm } = card.mathFacts;
-  const shownTerms = [lastTerm - 2 * step, lastTerm - step, lastTerm];
-  const terms = [...shownTerms, nextTerm];
+  const facts = card.mathFacts;
+  const shownTerms = getShownTerms(facts);
+  const terms = [...shownTerms, facts.answer];
   const columnWidth = width / terms.length;
-  const slotSize = Math.min(columnWidth - spacing.medium, height * 0.3);
-  const cubesPerRow = getCubesPerRow(step, nextTerm);
-  const towerWidth = columnWidth - spacing.small;
-  const towerHeight = height - slotSize - spacing.screen;
-  const cubeHeight = Math.min(
-    towerWidth * 0.4,
-    towerHeight / (Math.ceil(nextTerm / cubesPerRow) * ROW_PITCH),
+  const slotSize = Math.min(columnWidth - spacing.medium, height * 0.27);
+  const lastTower = getTowerLayout(facts.answer, facts);
+  const cubeSize = Math.min(
+    (columnWidth - spacing.screen) / Math.max(2, lastTower.width),
+    (height - slotSize - spacing.medium) / lastTower.height,
   );
-  // A row of ten is a bar of narrow segments, since ten squares would be too small to see.
-  const cubeWidth = Math.min(cubeHeight, towerWidth / cubesPerRow);
   const slotShape = { width: slotSize, height: slotSize, borderRadius: slotSize * 0.28 };
 
   return (
@@ -44,13 +34,12 @@ export function NumberTrack({ card, answer, width, height }: MathPictureProps): 
       {terms.map((term, termIndex) => (
         <View key={term} style={[styles.column, { width: columnWidth }]}>
           <QuantityTower
-            value={term}
-            addedCount={termIndex === 0 ? 0 : step}
-            cubesPerRow={cubesPerRow}
-            cubeWidth={cubeWidth}
-            cubeHeight={step === 10 ? cubeHeight : cubeWidth}
+            facts={facts}
+            term={term}
+            previousTerm={terms[termIndex - 1] ?? term}
+            cubeSize={cubeSize}
           />
-          {term === nextTerm ? (
+          {term === facts.answer ? (
             <AnswerSlot size={slotSize} answer={answer} />
           ) : (
             <View style={[layoutStyles.centered, styles.term, slotShape]}>

@@ -46,8 +46,8 @@ export function ObjectSum({ card, width, height }: MathPictureProps): ReactEleme
   const isSubtraction = op === '−';
   const firstCount = isSubtraction ? answer : a;
   const signSize = width * 0.07;
-  const spacingWidth = 4 * GROUP_PADDING + GROUP_GAP + (isSubtraction ? 0 : signSize + GROUP_GAP);
-  const area = { width: width - spacingWidth, height: height - 2 * GROUP_PADDING };
+  const spacingWidth = 4 * GROUP_PADDING + 2 * GROUP_GAP + (isSubtraction ? GROUP_GAP : signSize);
+  const area = { width: width - spacingWidth, height: height - 2 * (GROUP_PADDING + GROUP_GAP) };
   const { rowCount, objectSize } = fitGroupPair(firstCount, b, area);
 
   function renderGroup(objectCount: number, color: string, isSubtracted: boolean): ReactElement {

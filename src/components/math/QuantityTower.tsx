@@ -1,58 +1,31 @@
-import { range } from 'es-toolkit/math';
-import { memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
-import { blockColors, type BlockColors } from '../../config/theme';
-import { getCubePath } from './cubePath';
-
-/** The distance between rows, in cube heights. */
-export const ROW_PITCH = 1.15;
+import type { ReactElement } from 'react';
+import Svg from 'react-native-svg';
+import { blockColors } from '../../config/theme';
+import type { MathFacts } from '../../content/types';
+import { BlockShapes } from './BlockShapes';
+import { getTowerLayout } from './towerLayout';
 
 interface QuantityTowerProps {
-  value: number;
-  /** The cubes on top that this term adds to the previous one. They have their own color. */
-  addedCount: number;
-  cubesPerRow: number;
-  cubeWidth: number;
-  cubeHeight: number;
+  facts: MathFacts;
+  term: number;
+  /** The blocks beyond this value have their own color. */
+  previousTerm: number;
+  cubeSize: number;
 }
 
-function QuantityTowerView({
-  value,
-  addedCount,
-  cubesPerRow,
-  cubeWidth,
-  cubeHeight,
+/** A term of a number track as a tower of blocks. */
+export function QuantityTower({
+  facts,
+  term,
+  previousTerm,
+  cubeSize,
 }: QuantityTowerProps): ReactElement {
-  const viewHeight = Math.ceil(value / cubesPerRow) * ROW_PITCH;
-
-  function renderCubes(cubeIndexes: number[], { face, edge }: BlockColors): ReactElement {
-    const getPath = (height: number): string =>
-      cubeIndexes
-        .map(cubeIndex => {
-          const y = viewHeight - 1 - Math.floor(cubeIndex / cubesPerRow) * ROW_PITCH;
-          return getCubePath((cubeIndex % cubesPerRow) + 0.04, y, 0.92, height);
-        })
-        .join('');
-    return (
-      <>
-        <Path d={getPath(1)} fill={edge} />
-        <Path d={getPath(0.82)} fill={face} />
-      </>
-    );
-  }
-
+  const { blocks, width, height } = getTowerLayout(term, facts);
+  const previousBlockCount = getTowerLayout(previousTerm, facts).blocks.length;
   return (
-    <Svg
-      width={cubesPerRow * cubeWidth}
-      height={viewHeight * cubeHeight}
-      preserveAspectRatio="none"
-      viewBox={`0 0 ${cubesPerRow} ${viewHeight}`}
-    >
-      {renderCubes(range(value - addedCount), blockColors.tens)}
-      {addedCount > 0 && renderCubes(range(value - addedCount, value), blockColors.ones)}
+    <Svg width={width * cubeSize} height={height * cubeSize} viewBox={`0 0 ${width} ${height}`}>
+      <BlockShapes blocks={blocks.slice(0, previousBlockCount)} blockColors={blockColors.tens} />
+      <BlockShapes blocks={blocks.slice(previousBlockCount)} blockColors={blockColors.ones} />
     </Svg>
   );
 }
-
-/** A term of a number track as a tower of cubes. */
-export const QuantityTower = memo(QuantityTowerView);

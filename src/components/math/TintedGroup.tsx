@@ -24,7 +24,11 @@ export function GroupRow({ width, height, label, color, children }: GroupRowProp
     <View
       accessible={label !== undefined}
       aria-label={label}
-      style={[styles.row, { width, height, backgroundColor: color }]}
+      style={[
+        styles.row,
+        color !== undefined && styles.joined,
+        { width, height, backgroundColor: color },
+      ]}
     >
       {children}
     </View>
@@ -37,6 +41,7 @@ export function TintedGroup({ color, children }: TintedGroupProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GROUP_GAP, borderRadius: radii.panel },
+  joined: { padding: GROUP_GAP },
   group: {
     flexGrow: 1,
     alignSelf: 'stretch',

@@ -3,7 +3,8 @@ import { range } from 'es-toolkit/math';
 /* Lengths are in cube sides. */
 export const ROD_LENGTH = 10;
 const COLUMN_PITCH = 1.55;
-const CUBE_PITCH = 1.45;
+const CUBE_PITCH = 1.8;
+const RODS_TO_CUBES_GAP = 0.7;
 const CUBES_PER_COLUMN = 5;
 /** Sets off the rods after the fifth, so that a child sees five and some more. */
 const FIVE_RODS_GAP = 0.5;
@@ -39,8 +40,9 @@ export function getBlockLayout(value: number, subtractedValue: number = 0): Bloc
     cubeCount: ROD_LENGTH,
     isSubtracted: rodIndex >= tens - subtracted.tens,
   }));
+  const firstCubeX = tens === 0 ? 0 : getRodX(tens) + RODS_TO_CUBES_GAP;
   const cubes = range(ones).map(cubeIndex => ({
-    x: getRodX(tens) + Math.floor(cubeIndex / CUBES_PER_COLUMN) * COLUMN_PITCH,
+    x: firstCubeX + Math.floor(cubeIndex / CUBES_PER_COLUMN) * CUBE_PITCH,
     y: ROD_LENGTH - 1 - (cubeIndex % CUBES_PER_COLUMN) * CUBE_PITCH,
     cubeCount: 1,
     isSubtracted: cubeIndex >= ones - subtracted.ones,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { bandThemes } from '../../config/bandThemes';
+import { getThumbnailAssetId } from '../../content/assetIds';
 import { getSection } from '../../content/lookup';
 import type { Card } from '../../content/types';
 import { layoutStyles } from '../common/layoutStyles';
@@ -15,7 +16,7 @@ interface CardThumbnailProps {
 /** The picture of a card's word: its subject, or the numeral of a math answer. */
 export function CardThumbnail({ card, size }: CardThumbnailProps): ReactElement {
   if (card.mode !== 'math') {
-    return <Picture assetId={card.imageAsset} size={size} />;
+    return <Picture assetId={getThumbnailAssetId(card.wordId)} size={size} />;
   }
   const backgroundColor = bandThemes[getSection(card.sectionId).bandId].tileColors[0];
   return (

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, PARENT_COLUMN_WIDTH, radii, spacing } from '../../config/theme';
 
 interface ParentModalProps {
-  /** A sheet stands on the bottom edge; a dialog is centered. */
+  /** A sheet is aligned to the bottom edge; a dialog is centered. */
   variant: 'sheet' | 'dialog';
   /** Called for the scrim, Android's back button and the screen reader's escape gesture. */
   onDismiss: () => void;

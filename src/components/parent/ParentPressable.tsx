@@ -39,6 +39,7 @@ export function ParentPressable({
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      needsOffscreenAlphaCompositing
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, fontSizes, PARENT_COLUMN_WIDTH, spacing, targetSizes } from '../../config/theme';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { fontSizes, PARENT_COLUMN_WIDTH, spacing, targetSizes } from '../../config/theme';
 import { useViewport } from '../../hooks/useViewport';
 import { FittedText } from '../common/FittedText';
 import { InsetView } from '../common/InsetView';
 import { layoutStyles } from '../common/layoutStyles';
 import { IconButton } from './buttons';
+import { parentStyles } from './parentStyles';
 
 const EXITS = {
   back: { icon: 'caretLeft', labelKey: 'common.back' },
@@ -51,35 +52,3 @@ export function ParentScreen({ title, exit = 'back', children }: ParentScreenPro
     </KeyboardAvoidingView>
   );
 }
-
-/** The scrolling centered column of a parent screen. */
-export function ParentColumn({
-  contentContainerStyle,
-  ...scrollProps
-}: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[parentStyles.column, parentStyles.content, contentContainerStyle]}
-      {...scrollProps}
-    />
-  );
-}
-
-export const parentStyles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.parentBackground },
-  column: {
-    width: '100%',
-    maxWidth: PARENT_COLUMN_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-  },
-  header: { paddingVertical: spacing.small },
-  content: {
-    flexGrow: 1,
-    gap: spacing.medium,
-    paddingTop: spacing.tiny,
-    paddingBottom: spacing.screen,
-  },
-  centeredContent: { justifyContent: 'center' },
-});

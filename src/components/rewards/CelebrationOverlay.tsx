@@ -14,8 +14,8 @@ import { Sunburst } from './Sunburst';
 
 const FADE_DURATION_MS = 200;
 
-/** The square of the prize, in viewport coordinates. */
-export interface PrizeFrame {
+/** The square of the reward, in viewport coordinates. */
+export interface RewardFrame {
   centerX: number;
   centerY: number;
   size: number;
@@ -26,13 +26,13 @@ interface CelebrationOverlayProps {
   durationMs: number;
   onClose: () => void;
   testID: string;
-  /** Drawn behind the prize, and positioned in the viewport. */
+  /** Drawn behind the reward, and positioned in the viewport. */
   decoration?: ReactElement;
-  /** The prize, at the size of `getPrizeFrame`. */
+  /** The reward, at the size of `getRewardFrame`. */
   children: ReactNode;
 }
 
-export function getPrizeFrame({ width, height, isWide }: Viewport): PrizeFrame {
+export function getRewardFrame({ width, height, isWide }: Viewport): RewardFrame {
   return {
     centerX: width / 2,
     centerY: height * 0.4,
@@ -40,7 +40,7 @@ export function getPrizeFrame({ width, height, isWide }: Viewport): PrizeFrame {
   };
 }
 
-/** Covers the screen with a prize and a cheering Tuki, and closes itself after `durationMs`. */
+/** Covers the screen with a reward and a cheering Tuki, and closes itself after `durationMs`. */
 export function CelebrationOverlay({
   title,
   durationMs,
@@ -50,14 +50,14 @@ export function CelebrationOverlay({
   children,
 }: CelebrationOverlayProps): ReactElement {
   const viewport = useViewport();
-  const { width, height, isWide, scale } = viewport;
-  const { centerX, centerY, size } = getPrizeFrame(viewport);
+  const { width, height, isWide, displayScale } = viewport;
+  const { centerX, centerY, size } = getRewardFrame(viewport);
   useTimeout(useIsScreenActive(), durationMs, onClose);
 
   const opacity = useSharedValue(0);
   useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const prizeStyle = [
+  const rewardStyle = [
     layoutStyles.decoration,
     layoutStyles.centered,
     { left: centerX - size / 2, top: centerY - size / 2, width: size, height: size },
@@ -66,7 +66,7 @@ export function CelebrationOverlay({
   return (
     <Animated.View testID={testID} style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}>
       <InsetView>
-        <View style={prizeStyle}>
+        <View style={rewardStyle}>
           <Sunburst size={size * 3} />
         </View>
         {decoration}
@@ -76,9 +76,9 @@ export function CelebrationOverlay({
             weight="black"
             align="center"
             color={colors.white}
-            size={fontSizes.headline * scale * scale}
+            size={fontSizes.headline * displayScale}
             width={width - 2 * spacing.screen}
-            height={56 * scale * scale}
+            height={56 * displayScale}
           >
             {title}
           </FittedText>
@@ -86,7 +86,7 @@ export function CelebrationOverlay({
         <PopIn delayMs={FADE_DURATION_MS} style={isWide ? styles.tukiInCorner : styles.tukiBelow}>
           <TukiImage pose="cheering" size={height * (isWide ? 0.42 : 0.24)} />
         </PopIn>
-        <View style={prizeStyle}>{children}</View>
+        <View style={rewardStyle}>{children}</View>
       </InsetView>
     </Animated.View>
   );

@@ -8,7 +8,7 @@ import { useViewport } from '../../hooks/useViewport';
 import { layoutStyles } from '../common/layoutStyles';
 import { Picture } from '../common/Picture';
 import { PopIn } from '../common/PopIn';
-import { CelebrationOverlay, getPrizeFrame } from './CelebrationOverlay';
+import { CelebrationOverlay, getRewardFrame } from './CelebrationOverlay';
 
 /** Positions and sizes are fractions of the trophy's size. */
 const STARS = [
@@ -24,7 +24,7 @@ interface SectionCelebrationProps {
 /** Celebrates a section whose cards are all complete. */
 export function SectionCelebration({ onClose }: SectionCelebrationProps): ReactElement {
   const { t } = useTranslation();
-  const trophySize = getPrizeFrame(useViewport()).size * 0.82;
+  const trophySize = getRewardFrame(useViewport()).size * 0.82;
   useAnnouncement(phrases.sectionComplete.audio);
   return (
     <CelebrationOverlay

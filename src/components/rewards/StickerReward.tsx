@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -10,24 +9,27 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import { durationsMs } from '../../config/durations';
-import { colors, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { phrases } from '../../content/phrases';
 import type { Sticker } from '../../content/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useRecords } from '../../hooks/useRecords';
 import { useViewport } from '../../hooks/useViewport';
-import { useAppRuntime } from '../../state/appRuntime';
+import { useAppRuntime } from '../../state/appRuntimeContext';
+import { getNarrationClip, getSoundClip } from '../../voice/clips';
 import { layoutStyles } from '../common/layoutStyles';
 import { Picture } from '../common/Picture';
 import { PopIn } from '../common/PopIn';
 import { AlbumTile } from './AlbumTile';
-import { CelebrationOverlay, getPrizeFrame } from './CelebrationOverlay';
+import { CelebrationOverlay, getRewardFrame } from './CelebrationOverlay';
+import { DottedArc } from './DottedArc';
 
 const ALBUM_SIZE = 76;
-const FLIGHT_DURATION_MS = 750;
-const FLIGHT_DELAY_MS = durationsMs.stickerReward - FLIGHT_DURATION_MS - 200;
+const MOVE_DURATION_MS = 750;
+/** Follows both the sound and the move. */
+const CLOSE_DELAY_MS = 200;
 
 interface StickerRewardProps {
   sticker: Sticker;
@@ -39,55 +41,55 @@ export function StickerReward({ sticker, onClose }: StickerRewardProps): ReactEl
   const { t } = useTranslation();
   const viewport = useViewport();
   const isMotionReduced = useReducedMotion();
-  const canFly = useIsScreenActive() && !isMotionReduced;
+  const shouldAnimate = useIsScreenActive() && !isMotionReduced;
   const { haptics } = useAppRuntime().services;
   useEffect(() => {
     haptics.triggerLightImpact();
   }, [haptics]);
   useAnnouncement(phrases.newSticker.audio, sticker.soundAsset);
+  const language = useRecords(records => records.settings.language);
+  const audioDurationMs =
+    getNarrationClip(phrases.newSticker.audio, language).durationMs +
+    getSoundClip(sticker.soundAsset).durationMs;
+  const durationMs = Math.max(durationsMs.stickerReward, audioDurationMs + CLOSE_DELAY_MS);
+  const moveDelayMs = durationMs - MOVE_DURATION_MS - CLOSE_DELAY_MS;
 
-  const { centerX, centerY, size } = getPrizeFrame(viewport);
+  const { centerX, centerY, size } = getRewardFrame(viewport);
   const albumSize = ALBUM_SIZE * viewport.scale;
   const margin = spacing.screen * viewport.scale;
-  const flightX = viewport.width - margin - albumSize / 2 - centerX;
-  const flightY = margin + albumSize / 2 - centerY;
-  const landedScale = (0.5 * albumSize) / size;
+  const translationX = viewport.width - margin - albumSize / 2 - centerX;
+  const translationY = margin + albumSize / 2 - centerY;
+  const finalScale = (0.5 * albumSize) / size;
 
-  const flight = useSharedValue(0);
+  const moveProgress = useSharedValue(0);
   useEffect(() => {
-    const timing = { duration: FLIGHT_DURATION_MS, easing: Easing.inOut(Easing.quad) };
-    flight.set(canFly ? withDelay(FLIGHT_DELAY_MS, withTiming(1, timing)) : 0);
-  }, [canFly, flight]);
+    const timing = { duration: MOVE_DURATION_MS, easing: Easing.inOut(Easing.quad) };
+    moveProgress.set(shouldAnimate ? withDelay(moveDelayMs, withTiming(1, timing)) : 0);
+  }, [shouldAnimate, moveDelayMs, moveProgress]);
 
   // A quadratic Bézier curve whose control point is straight above the start.
-  const flightStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(flight.get(), [0, 0.9, 1], [1, 1, 0]),
+  const stickerStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(moveProgress.get(), [0, 0.9, 1], [1, 1, 0]),
     transform: [
-      { translateX: flightX * flight.get() ** 2 },
-      { translateY: flightY * (1 - (1 - flight.get()) ** 2) },
-      { scale: interpolate(flight.get(), [0, 1], [1, landedScale]) },
-      { rotate: `${20 * flight.get()}deg` },
+      { translateX: translationX * moveProgress.get() ** 2 },
+      { translateY: translationY * (1 - (1 - moveProgress.get()) ** 2) },
+      { scale: interpolate(moveProgress.get(), [0, 1], [1, finalScale]) },
+      { rotate: `${20 * moveProgress.get()}deg` },
     ],
   }));
-  const landingStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(flight.get(), [0, 0.6, 0.92, 1], [1, 1, 1.2, 1]) }],
+  const albumStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(moveProgress.get(), [0, 0.6, 0.92, 1], [1, 1, 1.2, 1]) }],
   }));
 
   const decoration = (
     <>
-      <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
-        <Path
-          d={`M${centerX} ${centerY}q0 ${flightY} ${flightX} ${flightY}`}
-          fill="none"
-          stroke={colors.starlight}
-          strokeWidth={6}
-          strokeLinecap="round"
-          strokeDasharray={[1, 17]}
-        />
-      </Svg>
-      <Animated.View
-        style={[layoutStyles.decoration, { top: margin, right: margin }, landingStyle]}
-      >
+      <DottedArc
+        left={centerX}
+        top={centerY + translationY}
+        width={translationX}
+        height={-translationY}
+      />
+      <Animated.View style={[layoutStyles.decoration, { top: margin, right: margin }, albumStyle]}>
         <AlbumTile size={albumSize} />
       </Animated.View>
     </>
@@ -96,12 +98,12 @@ export function StickerReward({ sticker, onClose }: StickerRewardProps): ReactEl
   return (
     <CelebrationOverlay
       title={t('album.newSticker')}
-      durationMs={durationsMs.stickerReward}
+      durationMs={durationMs}
       onClose={onClose}
       testID="sticker-reward"
       decoration={decoration}
     >
-      <Animated.View style={flightStyle}>
+      <Animated.View style={stickerStyle}>
         <PopIn>
           <Picture assetId={sticker.imageAsset} size={size} />
         </PopIn>

@@ -9,6 +9,8 @@ import { layoutStyles } from '../common/layoutStyles';
 const RAY_COUNT = 12;
 const RAY_STEP_DURATION_MS = 2600;
 const RADIUS = 100;
+/** Android draws an SVG into a bitmap of its layout size, so a small one is scaled up. */
+const BITMAP_SIZE = 320;
 
 function getRimPoint(halfStepCount: number): string {
   const angle = (halfStepCount * Math.PI) / RAY_COUNT;
@@ -32,11 +34,15 @@ interface SunburstProps {
 export function Sunburst({ size }: SunburstProps): ReactElement {
   const turn = useLoopProgress({ durationMs: RAY_STEP_DURATION_MS, motion: 'cycle' });
   const turnStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${(turn.get() * 360) / RAY_COUNT}deg` }],
+    transform: [{ rotate: `${(turn.get() * 360) / RAY_COUNT}deg` }, { scale: size / BITMAP_SIZE }],
   }));
   return (
-    <Animated.View style={[layoutStyles.decoration, { width: size, height: size }, turnStyle]}>
-      <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
+    <Animated.View style={[layoutStyles.decoration, turnStyle]}>
+      <Svg
+        width={BITMAP_SIZE}
+        height={BITMAP_SIZE}
+        viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}
+      >
         <Defs>
           {GRADIENTS.map(({ id, color, opacity }) => (
             <RadialGradient

@@ -133,15 +133,20 @@ export function createFirstLetterCard({
   letter,
   distractorLetters,
 }: FirstLetterCardInput): CardDefinition {
+  const question = {
+    en: 'What letter does it start with?',
+    ru: 'Кака́я пе́рвая бу́ква в э́том сло́ве?',
+  };
   const name = pictureNames[wordId];
   return {
     ...createChooseFields(wordId),
     ...createPromptFields({
-      en: `${name.en}. What letter does it start with?`,
-      ru: `${name.ru}. Кака́я пе́рвая бу́ква в э́том сло́ве?`,
+      en: `${name.en}. ${question.en}`,
+      ru: `${name.ru}. ${question.ru}`,
     }),
     ...createOptionFields(getLetterOptionId(letter), distractorLetters.map(getLetterOptionId)),
     task: 'firstLetter',
+    displayedPrompt: question,
     lettersByOptionId: Object.fromEntries(
       [letter, ...distractorLetters].map(option => [getLetterOptionId(option), option]),
     ),

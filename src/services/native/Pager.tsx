@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import type {
-  PagerViewOnPageSelectedEvent,
+  PagerViewOnPageScrollEvent,
   PagerViewRef,
   PageScrollStateChangedNativeEvent,
 } from 'react-native-pager-view';
@@ -24,12 +24,20 @@ export function Pager({ pageIndex, onPageSelected, children }: PagerProps): Reac
     }
   }, [pageIndex, syncCount]);
 
-  function handlePageSelected({ nativeEvent }: PagerViewOnPageSelectedEvent): void {
-    nativePageIndexRef.current = nativeEvent.position;
+  function selectPage(selectedIndex: number): void {
+    nativePageIndexRef.current = selectedIndex;
     if (hasDraggedRef.current) {
-      onPageSelected(nativeEvent.position);
+      onPageSelected(selectedIndex);
       // Slides back if the parent keeps its `pageIndex`.
       requestSync();
+    }
+  }
+
+  // Android selects only a settled page, so consecutive swipes would reach unmounted content.
+  function handlePageScroll({ nativeEvent }: PagerViewOnPageScrollEvent): void {
+    const scrollPosition = nativeEvent.position + nativeEvent.offset;
+    if (hasDraggedRef.current && Math.abs(scrollPosition - nativePageIndexRef.current) > 1) {
+      selectPage(Math.round(scrollPosition));
     }
   }
 
@@ -47,7 +55,8 @@ export function Pager({ pageIndex, onPageSelected, children }: PagerProps): Reac
       ref={pagerRef}
       style={styles.pager}
       initialPage={pageIndex}
-      onPageSelected={handlePageSelected}
+      onPageSelected={event => selectPage(event.nativeEvent.position)}
+      onPageScroll={handlePageScroll}
       onPageScrollStateChanged={handleScrollStateChanged}
     >
       {children}

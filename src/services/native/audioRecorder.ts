@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { createSound } from 'react-native-nitro-sound';
 import type { AudioRecorder } from '../audio';
 import { ensureRecordingsDirectory, getRecordingPath } from './recordingFiles';
@@ -9,7 +10,7 @@ const DEFAULT_AUDIO_SET = undefined;
 const IS_METERING_ENABLED = true;
 
 function convertDecibelsToLevel(decibels: number): number {
-  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DB));
+  return clamp(1 - decibels / SILENCE_DB, 0, 1);
 }
 
 export function createAudioRecorder(): AudioRecorder {

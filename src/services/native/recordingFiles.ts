@@ -1,8 +1,6 @@
 import { DocumentDirectoryPath, exists, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
+import { RECORDINGS_DIRECTORY_NAME } from '../../config/identifiers';
 import type { RecordingFiles } from '../audio';
-
-/** Android's `data_extraction_rules.xml` excludes this directory from backup and transfer. */
-const RECORDINGS_DIRECTORY_NAME = 'recordings';
 
 function getRecordingsDirectory(): string {
   return `${DocumentDirectoryPath}/${RECORDINGS_DIRECTORY_NAME}`;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { RedemptionResult } from '../../../domain/offerCodeRedemption';
-import { useAppRuntime } from '../../../state/appRuntime';
+import { useAppRuntime } from '../../../state/appRuntimeContext';
 import { redeemOfferCode } from '../../../state/recordActions';
 import { ThemedText } from '../../common/ThemedText';
 import { ActionButton } from '../buttons';
@@ -17,7 +17,7 @@ const RESULT_TONES: Partial<Record<RedemptionResult, NoticeTone>> = {
 
 export function OfferCodePanel(): ReactElement {
   const { t } = useTranslation();
-  const { records, services } = useAppRuntime();
+  const { recordStore, services } = useAppRuntime();
   const [input, setInput] = useState('');
   const [result, setResult] = useState<RedemptionResult | null>(null);
   const tone = result && (RESULT_TONES[result] ?? 'error');
@@ -28,7 +28,7 @@ export function OfferCodePanel(): ReactElement {
   }
 
   function handleRedeem(): void {
-    const newResult = redeemOfferCode(records, input, services.offerCodeKey);
+    const newResult = redeemOfferCode(recordStore, input, services.offerCodeKey);
     setResult(newResult);
     if (newResult === 'ok') {
       Keyboard.dismiss();

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { spacing } from '../../../config/theme';
 import { usePrice } from '../../../hooks/usePrice';
-import { useAppRuntime } from '../../../state/appRuntime';
+import { useAppRuntime } from '../../../state/appRuntimeContext';
 import type { PurchaseNotice } from '../../../state/purchaseFlow';
 import type { IconName } from '../../common/Icon';
 import { ActionButton, TextButton } from '../buttons';
 import { Notice } from '../Notice';
 
+type StoreAction = 'buyFullVersion' | 'restorePurchase' | 'openStoreRedemption';
 type StoreNotice = PurchaseNotice | 'priceUnavailable';
 
 const INFO_NOTICES: StoreNotice[] = ['cancelled', 'deferred', 'nothingToRestore'];
@@ -27,16 +28,14 @@ export function StoreActions(): ReactElement {
   const { purchaseFlow } = useAppRuntime();
   const { activity, notice: actionNotice } = useStore(purchaseFlow.status);
   const { priceResult, reloadPrice } = usePrice();
-  const [lastAction, setLastAction] = useState<
-    'buyFullVersion' | 'restorePurchase' | 'openStoreRedemption'
-  >('buyFullVersion');
+  const [lastAction, setLastAction] = useState<StoreAction>('buyFullVersion');
   useEffect(() => purchaseFlow.clearNotice, [purchaseFlow]);
 
   const priceFailure = priceResult && 'failure' in priceResult ? priceResult.failure : null;
   const isIdle = activity === 'idle';
   const notice = actionNotice ?? (isIdle ? priceFailure : null);
 
-  function runAction(action: typeof lastAction): void {
+  function runAction(action: StoreAction): void {
     setLastAction(action);
     purchaseFlow[action]();
     if (priceFailure) {
@@ -91,7 +90,6 @@ export function StoreActions(): ReactElement {
         />
         <TextButton
           label={t('offerCode.storeCode')}
-          testID="redeem-store-code"
           isDisabled={!isIdle}
           onPress={() => runAction('openStoreRedemption')}
         />

@@ -19,7 +19,7 @@ interface LevelMeterProps {
 export function LevelMeter({ samples, color }: LevelMeterProps): ReactElement {
   const elapsedMs = samples.at(-1)?.elapsedMs ?? 0;
   return (
-    <View style={styles.meter} testID="level-meter">
+    <View style={styles.meter}>
       {range(BAR_COUNT).map(barIndex => {
         const levels = samples
           .filter(sample => Math.floor(sample.elapsedMs / BAR_DURATION_MS) === barIndex)

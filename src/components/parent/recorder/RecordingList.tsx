@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../../config/theme';
 import type { Card } from '../../../content/types';
 import { EmptyState } from '../EmptyState';
-import { parentStyles } from '../ParentScreen';
+import { parentStyles } from '../parentStyles';
 import { RECORDING_ROW_HEIGHT, RecordingRow } from './RecordingRow';
 import { SECTION_HEADING_HEIGHT, SectionHeading } from './SectionHeading';
 
@@ -46,7 +46,7 @@ function RecordingListView({ cards, isFiltered, onSelect }: RecordingListProps):
   return (
     <FlatList
       // Another result remounts the list: it starts at the top, and renders the visible rows first.
-      key={`${cards[0]?.id}-${cards.length}`}
+      key={cards.map(card => card.id).join()}
       initialNumToRender={isFiltered ? ROWS_ABOVE_KEYBOARD : ROWS_PER_SCREEN}
       data={items}
       keyExtractor={item => item.card.id}

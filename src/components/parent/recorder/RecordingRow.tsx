@@ -12,6 +12,7 @@ import { layoutStyles } from '../../common/layoutStyles';
 import { MutedText, ThemedText } from '../../common/ThemedText';
 import { CardThumbnail } from '../CardThumbnail';
 import { ParentPressable } from '../ParentPressable';
+import { formatRecordingStatus } from './recordingStatus';
 
 /** Fits both lines at the largest text scale. */
 export const RECORDING_ROW_HEIGHT = 64;
@@ -32,9 +33,7 @@ function RecordingRowView({
   const { t } = useTranslation();
   const name = useContentText()(getWord(card.wordId).name);
   const recording = useRecords(records => findRecording(records.recordings, card.wordId));
-  const status = recording
-    ? t('recorder.recorded', { seconds: recording.durationMs / 1000 })
-    : t('recorder.notRecorded');
+  const status = formatRecordingStatus(t, recording);
   return (
     <ParentPressable
       label={`${name}. ${status}`}

@@ -15,6 +15,7 @@ import { Confirmation } from '../Confirmation';
 import { Notice } from '../Notice';
 import { LevelMeter } from './LevelMeter';
 import { RecordButton } from './RecordButton';
+import { formatRecordingStatus } from './recordingStatus';
 
 const SIDE_BUTTON_SIZE = 54;
 
@@ -50,9 +51,7 @@ export function TakeEditor({ card, canRecord, onNext, onClose }: TakeEditorProps
       const seconds = (levelSamples.at(-1)?.elapsedMs ?? 0) / 1000;
       return t('recorder.elapsed', { seconds, maxSeconds: durationsMs.maxRecording / 1000 });
     }
-    return recording
-      ? t('recorder.recorded', { seconds: recording.durationMs / 1000 })
-      : t('recorder.notRecorded');
+    return formatRecordingStatus(t, recording);
   }
 
   function handleDelete(): void {
@@ -77,7 +76,7 @@ export function TakeEditor({ card, canRecord, onNext, onClose }: TakeEditorProps
       <View style={layoutStyles.row}>
         <CardThumbnail card={card} size={60} />
         <View style={layoutStyles.fill}>
-          <ThemedText role="heading" size="subtitle" weight="black" maxFontSizeMultiplier={1}>
+          <ThemedText role="heading" size="subtitle" weight="black" maxFontScale={1}>
             {t('recorder.sayName', { name })}
           </ThemedText>
           <MutedText>{getInstruction()}</MutedText>
@@ -127,7 +126,6 @@ export function TakeEditor({ card, canRecord, onNext, onClose }: TakeEditorProps
       <ActionButton
         label={t(onNext ? 'recorder.next' : 'recorder.done')}
         tone="neutral"
-        testID="next-recording"
         isDisabled={isRecording}
         onPress={onNext ?? onClose}
       />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { getSection, getWord } from '../../../content/lookup';
 import type { Card } from '../../../content/types';
+import { getShownTerms } from '../../../domain/mathFacts';
 import type { PracticeCard } from '../../../domain/progressReport';
 import { useContentText } from '../../../hooks/useContentText';
 import { layoutStyles } from '../../common/layoutStyles';
@@ -25,7 +26,7 @@ function formatMathFacts({ mathFacts }: Card): string | null {
   if (op === 'compare') {
     return `${answer} > ${Math.min(a, b)}`;
   }
-  return op === 'next' ? `${a - 2 * b}, ${a - b}, ${a}, …` : `${a} ${op} ${b}`;
+  return op === 'next' ? [...getShownTerms(mathFacts), '…'].join(', ') : `${a} ${op} ${b}`;
 }
 
 export function PracticePanel({ practiceCards }: PracticePanelProps): ReactElement {

@@ -53,7 +53,7 @@ export function WeekChart({ days }: WeekChartProps): ReactElement {
                     { height },
                   ]}
                 />
-                <DayText size="caption" maxFontSizeMultiplier={1.1}>
+                <DayText size="caption" maxFontScale={1.1}>
                   {weekdayNames[weekdayIndex]}
                 </DayText>
               </View>

@@ -11,7 +11,7 @@ import {
 } from '../../../domain/playTime';
 import { useLocalDate } from '../../../hooks/useLocalDate';
 import { useRecords } from '../../../hooks/useRecords';
-import { useAppRuntime } from '../../../state/appRuntime';
+import { useAppRuntime } from '../../../state/appRuntimeContext';
 import { grantBonusTime, updateSettings } from '../../../state/recordActions';
 import { layoutStyles } from '../../common/layoutStyles';
 import { MutedText, ThemedText } from '../../common/ThemedText';
@@ -24,7 +24,7 @@ import { SwitchFace } from './SwitchFace';
 
 export function DailyLimitPanel(): ReactElement {
   const { t } = useTranslation();
-  const { records: recordStore } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
   const today = useLocalDate();
   const limitMin = useRecords(records => records.settings.dailyLimitMin);
   const secondsPlayed = useRecords(records => getPlayDay(records.playDays, today).secondsPlayed);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Localized } from '../../../config/languages';
 import { useRecords } from '../../../hooks/useRecords';
-import { useAppRuntime } from '../../../state/appRuntime';
+import { useAppRuntime } from '../../../state/appRuntimeContext';
 import { updateSettings } from '../../../state/recordActions';
 import { Panel, PanelSection } from '../Panel';
 import { PanelHeading } from '../PanelHeading';
@@ -13,7 +13,7 @@ const LANGUAGE_NAMES: Localized = { en: 'English', ru: 'Русский' };
 
 export function NarrationPanel(): ReactElement {
   const { t } = useTranslation();
-  const { records: recordStore } = useAppRuntime();
+  const { recordStore } = useAppRuntime();
   const settings = useRecords(records => records.settings);
   return (
     <Panel>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../../config/theme';
-import { useAppRuntime } from '../../../state/appRuntime';
+import { useAppRuntime } from '../../../state/appRuntimeContext';
 import { resetProgress } from '../../../state/recordActions';
 import { Confirmation } from '../Confirmation';
 import { Notice } from '../Notice';
@@ -11,11 +11,12 @@ import { LinkRow } from './LinkRow';
 
 export function ResetPanel(): ReactElement {
   const { t } = useTranslation();
-  const { records } = useAppRuntime();
+  const { recordStore, pendingReward } = useAppRuntime();
   const [step, setStep] = useState<'idle' | 'confirming' | 'done'>('idle');
 
   function handleConfirm(): void {
-    resetProgress(records);
+    resetProgress(recordStore);
+    pendingReward.setState({ sticker: null });
     setStep('done');
   }
 

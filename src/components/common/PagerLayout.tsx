@@ -10,7 +10,7 @@ const MAX_PAGE_WIDTH = 940;
 const MAX_PAGE_HEIGHT_RATIO = 1.4;
 const WRIST_REST_MIN_HEIGHT = 700;
 
-interface PagedStageProps {
+interface PagerLayoutProps {
   previousLabel: string;
   nextLabel: string;
   /** An arrow without a handler is disabled. */
@@ -28,7 +28,7 @@ function getBottomMargin({ height, scale }: Viewport): number {
   return height >= WRIST_REST_MIN_HEIGHT ? spacing.huge * scale : spacing.small;
 }
 
-/** Returns the size of a page's content when `usedHeight` of the viewport is above the stage. */
+/** Returns the size of a page's content when `usedHeight` of the viewport is above the pager. */
 export function getPageSize(viewport: Viewport, usedHeight: number): Size {
   const { width, height, isWide, scale } = viewport;
   const arrowSpace = (targetSizes.child + spacing.tiny) * scale;
@@ -41,7 +41,7 @@ export function getPageSize(viewport: Viewport, usedHeight: number): Size {
 }
 
 /** Fills the rest of a screen with a pager and its arrows: below it, or beside it in a wide window. */
-export function PagedStage({
+export function PagerLayout({
   previousLabel,
   nextLabel,
   onPrevious,
@@ -49,7 +49,7 @@ export function PagedStage({
   pageName,
   indicator,
   children,
-}: PagedStageProps): ReactElement {
+}: PagerLayoutProps): ReactElement {
   const viewport = useViewport();
   const { isWide, scale } = viewport;
   return (

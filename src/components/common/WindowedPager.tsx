@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNativeViews } from '../../services/nativeViewsContext';
 import { layoutStyles } from './layoutStyles';
 
-interface PageStripProps {
+interface WindowedPagerProps {
   pageCount: number;
   pageIndex: number;
   /** Called when a swipe selects another page. */
@@ -13,12 +13,12 @@ interface PageStripProps {
 }
 
 /** A pager that mounts at most three pages: the current one and, after it is shown, its neighbors. */
-export function PageStrip({
+export function WindowedPager({
   pageCount,
   pageIndex,
   onSwipe,
   renderPage,
-}: PageStripProps): ReactElement {
+}: WindowedPagerProps): ReactElement {
   const { Pager } = useNativeViews();
   const deferredIndex = useDeferredValue<number | null>(pageIndex, null);
 
