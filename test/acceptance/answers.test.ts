@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { createFixture } from '../../dev/fixtures';
 import { advanceTime, launchApp, suspendApp } from '../helpers/appHarness';
 import { getSavedCompletedIds } from '../helpers/storedProgress';
 import {
@@ -239,4 +240,23 @@ test('simultaneous touches count as one attempt', async () => {
   await advanceTime(0);
 
   expect(storage.readRecord('progress').cardProgress).toMatchObject([{ wrongTaps: 1 }]);
+});
+
+test('the index of the correct option varies between cards', async () => {
+  await launchApp(createFixture('full'));
+  await openSection('across_ten');
+  const correctIndexes = new Set();
+
+  while (getCurrentCard()) {
+    correctIndexes.add(getOptionOrder().indexOf(`option-${getCurrentCard().correctOptionId}`));
+    await pressById('next-card');
+  }
+
+  expect(correctIndexes.size).toBeGreaterThan(1);
+});
+
+test('a first-letter card does not display the spelling of its word', async () => {
+  await openQuestion('first_letter');
+
+  expect(screen.getByTestId('prompt-text')).toHaveTextContent('What letter does it start with?');
 });

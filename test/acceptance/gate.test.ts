@@ -21,7 +21,7 @@ test('a correct answer opens Settings', async () => {
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
-test('a wrong answer brings a new question', async () => {
+test('a wrong answer generates a new question', async () => {
   await failGate(0);
   const firstQuestion = screen.getByTestId('gate-question').props.children;
 
@@ -90,7 +90,7 @@ test('a timeout counts no failure', async () => {
   expect(storage.readRecord('settings').gateFailureCount).toBe(1);
 });
 
-test('a child screen ends the pass', async () => {
+test('Settings requires the gate again after a child screen', async () => {
   await launchApp();
   await openSettings();
 
@@ -113,7 +113,7 @@ test.each([
   expect(screen.getByTestId(expectedTestId)).toBeOnTheScreen();
 });
 
-test('a store sheet that stays open for ten minutes does not end the pass', async () => {
+test('a store sheet that stays open for ten minutes does not close Purchase', async () => {
   const { billing } = await launchApp();
   billing.behavior = 'stall';
   await openPurchase();
@@ -123,3 +123,21 @@ test('a store sheet that stays open for ten minutes does not end the pass', asyn
 
   expect(screen.getByTestId('buy')).toBeOnTheScreen();
 });
+
+test.each([
+  ['is still open', 0, 30],
+  ['has timed out', 30_000, 5],
+])(
+  'when a store call %s after %i ms, %i minutes in the background close Purchase',
+  async (_name, stallMs, minuteCount) => {
+    const { billing } = await launchApp();
+    billing.behavior = 'stall';
+    await openPurchase();
+    await pressById('buy');
+    await advanceTime(stallMs);
+
+    await suspendApp(minuteCount * MINUTE_MS);
+
+    expect(screen.getByTestId('band-age_0')).toBeOnTheScreen();
+  },
+);

@@ -50,7 +50,7 @@ describe('a denied permission', () => {
     expect(screen.getByTestId('microphone-denied')).toBeOnTheScreen();
   });
 
-  test('is noticed as granted on the return from system settings', async () => {
+  test('is detected as granted on the return from system settings', async () => {
     const { microphonePermission } = await launchIntoRecorder(REFUSAL);
     microphonePermission.status = 'granted';
 

@@ -36,6 +36,7 @@ test('an unused code is not consumed when access is already full', async () => {
     createFakeDevice({ entitlement: PURCHASED_ENTITLEMENT }),
   );
 
+  expect(screen.getByText(/stays unused/)).toBeOnTheScreen();
   expect(storage.readRecord('offerCodeLog')).toBeUndefined();
 });
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getCard } from '../../src/content/lookup';
 import { advanceTime, launchApp, restartApp, setAppState } from '../helpers/appHarness';
 import {
-  holdRecordButton,
+  recordTake,
   openRecorder,
   openSection,
   pressButton,
@@ -19,7 +19,7 @@ async function openCatSheet() {
 async function recordCat(holdMs = 1200) {
   const device = await launchApp();
   await openCatSheet();
-  await holdRecordButton(holdMs);
+  await recordTake(holdMs);
   const [fileName] = device.recordingFiles.fileNames;
   return { device, fileName };
 }
@@ -40,7 +40,7 @@ describe('a recording', () => {
     expect(await playCatName(device)).toBe(`recording/${fileName}`);
   });
 
-  test('gives way to the narrator once it is deleted', async () => {
+  test('falls back to the narrator once it is deleted', async () => {
     const { device } = await recordCat();
 
     await pressButton('Delete the recording');
@@ -100,7 +100,26 @@ describe('a recording', () => {
     expect(device.audioPlayer.playingClipId).toBe(`recording/${fileName}`);
   });
 
-  test('is forgotten at launch when its file is gone', async () => {
+  test('that cannot be played back says so', async () => {
+    const { device } = await recordCat();
+    device.audioPlayer.canPlay = false;
+
+    await pressButton('Play the recording');
+
+    expect(screen.getByText(/can’t be played/)).toBeOnTheScreen();
+  });
+
+  test('whose file cannot be deleted says so', async () => {
+    const { device } = await recordCat();
+    device.recordingFiles.canDelete = false;
+
+    await pressButton('Delete the recording');
+    await pressButton('Delete');
+
+    expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
+  });
+
+  test('is removed at launch when its file is gone', async () => {
     const { device } = await recordCat();
     device.recordingFiles.fileNames.clear();
 
@@ -130,14 +149,23 @@ describe('a take', () => {
     expect(screen.getAllByText('Recorded · 5.0 s')).not.toHaveLength(0);
   });
 
-  test('replaces the earlier take, of which no file remains', async () => {
+  test('deletes the file of the earlier take', async () => {
     const { device, fileName: firstFileName } = await recordCat();
 
-    await holdRecordButton(2000);
+    await recordTake(2000);
 
-    const fileNames = [...device.recordingFiles.fileNames];
-    expect(fileNames).toEqual([expect.not.stringContaining(firstFileName)]);
-    expect(await playCatName(device)).toBe(`recording/${fileNames[0]}`);
+    expect([...device.recordingFiles.fileNames]).toEqual([
+      expect.not.stringContaining(firstFileName),
+    ]);
+  });
+
+  test('plays in place of the earlier take', async () => {
+    const { device } = await recordCat();
+
+    await recordTake(2000);
+
+    const secondFileName = [...device.recordingFiles.fileNames].at(-1);
+    expect(await playCatName(device)).toBe(`recording/${secondFileName}`);
   });
 
   test.each([
@@ -179,7 +207,7 @@ describe.each([
   async function recordFaultyTake() {
     const { device, fileName } = await recordCat();
     Object.assign(device.audioRecorder, recorderFault);
-    await holdRecordButton(holdMs);
+    await recordTake(holdMs);
     await advanceTime(1000);
     return { device, fileName };
   }
@@ -202,7 +230,7 @@ describe.each([
     const { device } = await recordFaultyTake();
     Object.assign(device.audioRecorder, { startLatencyMs: 0, canStart: true, canStop: true });
 
-    await holdRecordButton(2000);
+    await recordTake(2000);
 
     expect(device.storage.readRecord('recordings')).toMatchObject([{ durationMs: 2000 }]);
   });

@@ -44,7 +44,7 @@ test('only the current card and its neighbors are mounted', async () => {
   expect(screen.getAllByTestId(/^card-/, { includeHiddenElements: true })).toHaveLength(3);
 });
 
-test('the first card has no way back', async () => {
+test('the first card disables the previous arrow', async () => {
   await launchApp();
 
   await openSection('fruit');

@@ -52,6 +52,16 @@ describe('the tenth completed card', () => {
     expect(screen.getByText('A new sticker!')).toBeOnTheScreen();
   });
 
+  test('shows the reward at the next card change when the child leaves during the praise', async () => {
+    await answerTenthCard();
+    await pressById('go-back');
+    await pressById('section-colors');
+
+    await pressById('next-card');
+
+    expect(screen.getByText('A new sticker!')).toBeOnTheScreen();
+  });
+
   test('puts one sticker into the album, also when the app is killed before the reward', async () => {
     const device = await answerTenthCard();
 

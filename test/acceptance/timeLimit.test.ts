@@ -63,7 +63,7 @@ describe('Break', () => {
     expect(screen.getByText(BREAK_TITLE)).toBeOnTheScreen();
   });
 
-  test('lifts on resume the next day', async () => {
+  test('closes on resume the next day', async () => {
     await startPlay(createFixture('limit-reached'));
 
     await suspendApp(24 * HOUR_MS);
@@ -71,7 +71,7 @@ describe('Break', () => {
     expect(getCurrentCard()).not.toBeNull();
   });
 
-  test('lifts at midnight without a restart', async () => {
+  test('closes at midnight without a restart', async () => {
     jest.setSystemTime(new Date(2027, 0, 15, 23, 59, 57));
     await startPlay(createFixture('limit-reached'));
 
@@ -81,7 +81,7 @@ describe('Break', () => {
   });
 
   test.each(['+10 min today', 'Lengthen the daily limit'])(
-    'lifts at the same card after "%s"',
+    'closes at the same card after "%s"',
     async buttonName => {
       await startPlay(createFixture('limit-near'));
       await pressById('next-card');

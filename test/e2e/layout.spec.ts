@@ -4,6 +4,8 @@ import { childStates } from '../../scripts/screenshots/childStates';
 import { parentStates } from '../../scripts/screenshots/parentStates';
 import { test } from './fixtures';
 
+const SMALL_PHONE = { width: 320, height: 640 };
+const PROPER_NAMES = ['English', 'App', 'Store', 'Google', 'Play'];
 const INSETS = { top: 47, bottom: 48 };
 const SETTLE_MS = 1000;
 
@@ -76,43 +78,53 @@ function measureWords(page) {
 }
 
 for (const state of screenStates) {
-  test(`${state.name} keeps its controls and its exit inside a notch and a navigation bar`, async ({
-    page,
-  }) => {
-    await page.setViewportSize({ width: 360, height: 640 });
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: INSETS });
-    await openState(page, state);
+  test.describe(`${state.name} in Russian, on a small phone with a notch and a navigation bar`, () => {
+    test.describe.configure({ mode: 'default' });
+    let controls;
+    let words;
 
-    const controls = await measureControls(page);
+    test.beforeAll(async ({ browser }) => {
+      const page = await browser.newPage({ viewport: SMALL_PHONE });
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: INSETS });
+      await openState(page, state, 'ru');
+      controls = await measureControls(page);
+      words = await measureWords(page);
+      await page.close();
+      expect(Math.min(controls.length, words.length)).toBeGreaterThan(0);
+    });
 
-    expect(
-      controls.filter(({ top, bottom }) => top < INSETS.top || bottom > 640 - INSETS.bottom),
-    ).toEqual([]);
-    expect(controls.map(control => control.label).join()).toMatch(
-      state.name.startsWith('home') ? /Settings/ : /Back|Close|Home/,
-    );
-  });
+    test('keeps every control inside the insets', () => {
+      const maxBottom = SMALL_PHONE.height - INSETS.bottom;
 
-  test(`${state.name} shows only whole Russian words on the smallest phone`, async ({ page }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    await openState(page, state, 'ru');
+      expect(controls.filter(({ top, bottom }) => top < INSETS.top || bottom > maxBottom)).toEqual(
+        [],
+      );
+    });
 
-    const words = (await measureWords(page)).filter(
-      ({ word }) => !/^(English|App|Store|Google|Play)$/.test(word),
-    );
+    test('has an exit', () => {
+      const exitPattern = state.name.startsWith('home') ? /Настройки/ : /Назад|Закрыть|На главную/;
 
-    expect(words.length).toBeGreaterThan(0);
-    expect(words.filter(({ word, isBroken }) => isBroken || /[a-z]/i.test(word))).toEqual([]);
-  });
+      expect(controls.map(control => control.label).join()).toMatch(exitPattern);
+    });
 
-  test(`${state.name} has only labeled controls of at least 44 dp`, async ({ page }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    await openState(page, state);
+    test('labels every control', () => {
+      expect(controls.filter(control => !control.label)).toEqual([]);
+    });
 
-    expect((await measureControls(page)).filter(({ label, side }) => !label || side < 44)).toEqual(
-      [],
-    );
+    test('has no control under 44 dp', () => {
+      expect(controls.filter(control => control.side < 44)).toEqual([]);
+    });
+
+    test('breaks no word across lines', () => {
+      expect(words.filter(({ isBroken }) => isBroken)).toEqual([]);
+    });
+
+    test('shows no English text but proper names', () => {
+      expect(
+        words.filter(({ word }) => /[a-z]/i.test(word) && !PROPER_NAMES.includes(word)),
+      ).toEqual([]);
+    });
   });
 }
 

@@ -101,7 +101,7 @@ export async function openRecorder() {
   await pressById('open-recorder');
 }
 
-export async function holdRecordButton(durationMs: number) {
+export async function recordTake(durationMs: number) {
   fireEvent(screen.getByTestId('record'), 'pressIn');
   await advanceTime(0);
   await advanceTime(durationMs);

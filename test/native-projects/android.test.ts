@@ -2,11 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import appConfig from '../../app.json';
 import { listFilePaths } from '../../scripts/bundle/mediaFiles';
-import { APPLICATION_ID } from '../../src/config/identifiers';
-import { getRecordingPath } from '../../src/services/native/recordingFiles';
+import { APPLICATION_ID, RECORDINGS_DIRECTORY_NAME } from '../../src/config/identifiers';
 import { fontFileNames, getProjectPath, readText, readXml } from './projectFiles';
-
-jest.mock('@dr.pogodin/react-native-fs', () => ({ DocumentDirectoryPath: '/files' }));
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const { manifest } = readXml(MAIN_DIRECTORY, 'AndroidManifest.xml');
@@ -54,9 +51,8 @@ test('disables right-to-left layout', () => {
 test.each(['cloud-backup', 'device-transfer'])('excludes the recordings from %s', mode => {
   const rulesResource = manifest.application['android:dataExtractionRules'].replace('@', '');
   const rules = readXml(MAIN_DIRECTORY, `res/${rulesResource}.xml`)['data-extraction-rules'];
-  const recordingsDirectory = path.relative('/files', path.dirname(getRecordingPath('take.m4a')));
 
-  expect(rules[mode].exclude).toEqual({ domain: 'file', path: recordingsDirectory });
+  expect(rules[mode].exclude).toEqual({ domain: 'file', path: RECORDINGS_DIRECTORY_NAME });
 });
 
 test.each(fontFileNames)('packages the current %s', fileName => {

@@ -36,7 +36,7 @@ async function runEvents(events) {
   jest.clearAllTimers();
   const runtime = await loadAppRuntime(createFakeDevice());
   const states = [];
-  runtime.records.subscribe(({ entitlement }) => states.push(entitlement.state));
+  runtime.recordStore.subscribe(({ entitlement }) => states.push(entitlement.state));
   runtime.services.billing.subscribeToOrders(runtime.purchaseFlow.confirmOrder);
   for (const { name, delayMs } of events) {
     BILLING_EVENTS[name](runtime);
@@ -64,12 +64,12 @@ test('no sequence of billing events takes full access away', async () => {
 test('after any sequence of billing events, a resume leaves access full exactly when an order is paid', async () => {
   await fc.assert(
     fc.asyncProperty(eventSequence, async events => {
-      const { services, purchaseFlow, records } = await runEvents(events);
+      const { services, purchaseFlow, recordStore } = await runEvents(events);
       services.billing.behavior = 'succeed';
 
       await purchaseFlow.checkOwnership();
 
-      expect(records.getState().entitlement.state).toBe(
+      expect(recordStore.getState().entitlement.state).toBe(
         services.billing.paidOrder ? 'full' : 'free',
       );
     }),

@@ -5,9 +5,9 @@ import { createFakeDevice } from '../fakes/device.fake';
 import formatVersion1 from './formatVersion1.json';
 
 async function loadRecords(device) {
-  const { records, writer } = await loadAppRuntime(device);
+  const { recordStore, writer } = await loadAppRuntime(device);
   await writer.waitUntilSaved();
-  return records.getState();
+  return recordStore.getState();
 }
 
 test('records of format version 1 load whole', async () => {
@@ -22,10 +22,10 @@ test('records of format version 1 load whole', async () => {
 
 test('two settings that change in one tick both persist', async () => {
   const device = createFakeDevice();
-  const { records, writer } = await loadAppRuntime(device);
+  const { recordStore, writer } = await loadAppRuntime(device);
 
-  updateSettings(records, { language: 'ru' });
-  updateSettings(records, { dailyLimitMin: 25 });
+  updateSettings(recordStore, { language: 'ru' });
+  updateSettings(recordStore, { dailyLimitMin: 25 });
   await writer.waitUntilSaved();
 
   expect(device.storage.readRecord('settings')).toMatchObject({

@@ -8,8 +8,7 @@ export function createAppModel() {
   return {
     screenName: 'Home',
     hasPassedGate: false,
-    hasEnteredValidCode: false,
-    mayHaveOpenStoreSheet: false,
+    hasRedeemedValidCode: false,
     /** True from a confirmation until its effect is in storage. */
     isResetPending: false,
     isDeletePending: false,
@@ -38,7 +37,8 @@ function checkSavedRecords(model, device) {
   }).toEqual({ hasLostCards: false, hasLostRecordings: false, hasLostFullAccess: false });
   expect(earnedStickers).toHaveLength(Math.min(36, Math.floor(savedCardIds.length / 10)));
 
-  model.isResetPending &&= !hasLostCards;
+  model.isResetPending &&=
+    !hasLostCards && (savedCardIds.length > 0 || device.storage.latencyMs > 0);
   model.isDeletePending &&= !hasLostRecordings;
   Object.assign(model, { savedCardIds, savedWordIds, hasSavedFullAccess });
 }
@@ -47,7 +47,7 @@ function checkCardAccess(model, device) {
   const mountedCards = screen
     .queryAllByTestId(/^card-/, { includeHiddenElements: true })
     .map(element => getCard(element.props.testID.replace('card-', '')));
-  const mayBeUnlocked = device.billing.paidOrder !== null || model.hasEnteredValidCode;
+  const mayBeUnlocked = device.billing.paidOrder !== null || model.hasRedeemedValidCode;
 
   expect(mountedCards.length).toBeLessThanOrEqual(3);
   expect(mountedCards.filter(card => card.order >= 10 && !mayBeUnlocked)).toEqual([]);

@@ -6,7 +6,7 @@ import { advanceTime, pressAndroidBack, restartApp, suspendApp } from '../helper
 import {
   getCurrentCard,
   getGateProduct,
-  holdRecordButton,
+  recordTake,
   pressById,
   pressCorrectOption,
   pressElement,
@@ -20,25 +20,31 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Returns true with the probability `probability`. */
-function drawBoolean(probability) {
+function getRandomBoolean(probability) {
   return Math.random() < probability;
 }
 
 async function tapRandomControl({ model }) {
-  const control = sample(screen.getAllByRole(/button|radio|switch/));
+  const control = sample(screen.queryAllByRole(/button|radio|switch/));
+  if (control === undefined) {
+    // A celebration covers every control.
+    return;
+  }
   const { testID } = control.props;
   model.isResetPending ||= testID === 'confirm' && model.screenName === 'Settings';
   model.isDeletePending ||= testID === 'confirm' && model.screenName === 'VoiceRecorder';
   model.hasPassedGate ||=
     testID === 'gate-submit' &&
-    screen.queryByLabelText(`Your answer: ${getGateProduct()}`) !== null;
+    screen.queryByLabelText(new RegExp(`: ${getGateProduct()}$`)) !== null;
+  model.hasRedeemedValidCode ||=
+    testID === 'redeem' && screen.queryByDisplayValue(TEST_OFFER_CODES[0]) !== null;
   await pressElement(control);
 }
 
 /** The purposeful action of each screen, which random taps alone would rarely complete. */
 const MAIN_ACTIONS = {
   Home: () =>
-    pressElement(sample(screen.getAllByTestId(drawBoolean(0.3) ? 'open-settings' : /^band-/))),
+    pressElement(sample(screen.getAllByTestId(getRandomBoolean(0.3) ? 'open-settings' : /^band-/))),
   async CardPlay() {
     const card = getCurrentCard();
     if (card) {
@@ -59,15 +65,14 @@ const MAIN_ACTIONS = {
       await pressElement(sample(screen.getAllByTestId(/^recording-/)));
     }
     if (screen.queryByTestId('record')) {
-      await holdRecordButton(sample([100, 700]));
+      await recordTake(sample([100, 700]));
     }
   },
-  async Purchase({ model }) {
-    if (drawBoolean(0.9)) {
+  async Purchase() {
+    if (getRandomBoolean(0.9)) {
       await pressElement(sample(screen.getAllByTestId(/^(buy|restore|continue)$/)));
       return;
     }
-    model.hasEnteredValidCode = true;
     await typeText('offer-code', TEST_OFFER_CODES[0]);
   },
 };
@@ -81,17 +86,16 @@ async function swipeRandomly() {
 }
 
 async function suspendRandomly({ model }) {
-  const durationMs = sample([1000, 6 * MINUTE_MS, DAY_MS]);
-  // A stalled store call is an open sheet, which keeps the pass.
-  model.hasPassedGate &&= durationMs < 5 * MINUTE_MS || model.mayHaveOpenStoreSheet;
+  const durationMs = sample([1000, 31 * MINUTE_MS, DAY_MS]);
+  model.hasPassedGate &&= durationMs < MINUTE_MS;
   await suspendApp(durationMs);
 }
 
-async function restartAndForgetUnsaved({ model, device }) {
+async function restartWithRandomReadFailure({ model, device }) {
   Object.assign(model, { isResetPending: false, isDeletePending: false });
   const { latencyMs } = device.storage;
   device.storage.latencyMs = 0;
-  if (drawBoolean(0.3)) {
+  if (getRandomBoolean(0.3)) {
     device.storage.unreadableKeys.add(sample(['progress', 'entitlement', 'recordings']));
   }
   await restartApp(device);
@@ -102,26 +106,31 @@ async function restartAndForgetUnsaved({ model, device }) {
   device.storage.latencyMs = latencyMs;
 }
 
-function injectFaults({ model, device }) {
-  Object.assign(device.storage, { isWritable: drawBoolean(0.7), latencyMs: sample([0, 0, 300]) });
+function injectFaults({ device }) {
+  Object.assign(device.storage, {
+    isWritable: getRandomBoolean(0.7),
+    latencyMs: sample([0, 0, 300]),
+  });
   Object.assign(device.audioPlayer, {
-    canPlay: drawBoolean(0.8),
+    canPlay: getRandomBoolean(0.8),
     latencyMs: sample([0, 0, 250]),
     endEventCount: sample([0, 1, 1, 2]),
   });
-  Object.assign(device.audioRecorder, { canStart: drawBoolean(0.8), canStop: drawBoolean(0.8) });
+  Object.assign(device.audioRecorder, {
+    canStart: getRandomBoolean(0.8),
+    canStop: getRandomBoolean(0.8),
+  });
   Object.assign(device.billing, {
     behavior: sample(BILLING_BEHAVIORS),
-    canAcknowledge: drawBoolean(0.5),
+    canAcknowledge: getRandomBoolean(0.5),
   });
-  device.recordingFiles.canDelete = drawBoolean(0.8);
-  device.network.isOffline.mockResolvedValue(drawBoolean(0.2));
-  model.mayHaveOpenStoreSheet ||= device.billing.behavior === 'stall';
+  device.recordingFiles.canDelete = getRandomBoolean(0.8);
+  device.network.isOffline.mockResolvedValue(getRandomBoolean(0.2));
 }
 
-async function payRarely({ device }) {
-  if (drawBoolean(0.1)) {
-    await act(async () => device.billing.completePayment({ emitsEvent: drawBoolean(0.5) }));
+async function completePaymentRandomly({ device }) {
+  if (getRandomBoolean(0.1)) {
+    await act(async () => device.billing.completePayment({ emitsEvent: getRandomBoolean(0.5) }));
   }
 }
 
@@ -137,13 +146,13 @@ const ACTIONS = [
   { name: 'back', weight: 4, run: pressAndroidBack },
   { name: 'inject faults', weight: 5, run: injectFaults },
   { name: 'suspend', weight: 3, run: suspendRandomly },
-  { name: 'restart', weight: 1, run: restartAndForgetUnsaved },
+  { name: 'restart', weight: 1, run: restartWithRandomReadFailure },
   {
     name: 'move clock',
     weight: 2,
     run: () => jest.setSystemTime(Date.now() + sample([-DAY_MS, -MINUTE_MS, DAY_MS])),
   },
-  { name: 'pay', weight: 1, run: payRarely },
+  { name: 'pay', weight: 1, run: completePaymentRandomly },
 ].flatMap(action => Array(action.weight).fill(action));
 
 export function pickRandomAction() {

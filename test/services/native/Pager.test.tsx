@@ -140,3 +140,14 @@ test('slides back when the parent keeps pageIndex after a swipe', () => {
 
   expect(mockSetPage).toHaveBeenLastCalledWith(0);
 });
+
+test('reports a page that consecutive swipes pass without settling', () => {
+  render(<PagerParent />);
+
+  emitScrollState('dragging');
+  fireEvent(screen.getByTestId('native-pager'), 'pageScroll', {
+    nativeEvent: { position: 1, offset: 0.1 },
+  });
+
+  expect(onPageSelected.mock.calls).toEqual([[1]]);
+});
