@@ -7,6 +7,13 @@ import type { PagerProps } from '../../src/services/nativeViews';
 const DRAG_SLOP = 16;
 const MIN_SWIPE_DISTANCE = 60;
 const SLIDE_TIMING = { duration: 260 };
+/** One full-width column per page. */
+const STRIP_STYLE: object = {
+  display: 'grid',
+  gridAutoFlow: 'column',
+  gridAutoColumns: '100%',
+  gridAutoRows: '100%',
+};
 
 export function Pager({ pageIndex, onPageSelected, children }: PagerProps): ReactElement {
   const { width } = useWindowDimensions();
@@ -26,19 +33,15 @@ export function Pager({ pageIndex, onPageSelected, children }: PagerProps): Reac
       }
     },
   });
-  const stripStyle = useAnimatedStyle(() => ({
+  const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${-100 * position.get()}%` }],
   }));
 
   return (
     <GestureDetector gesture={pan}>
       <View style={styles.window}>
-        <Animated.View style={[StyleSheet.absoluteFill, stripStyle]}>
-          {children.map((page, index) => (
-            <View key={page.key} style={[styles.page, { left: `${100 * index}%` }]}>
-              {page}
-            </View>
-          ))}
+        <Animated.View style={[StyleSheet.absoluteFill, STRIP_STYLE, slideStyle]}>
+          {children}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -53,5 +56,4 @@ export function CrashingPager(): never {
 const styles = StyleSheet.create({
   // CSS `clip`, unlike `hidden`, keeps the browser from scrolling a focused neighbor into view.
   window: { flex: 1, overflow: 'clip' as 'hidden' },
-  page: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { cards } from '../content/catalog';
 import { getWord } from '../content/lookup';
 import { STRESS_MARK } from '../content/text';
@@ -13,19 +14,19 @@ function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** A card's name in each language, and on a math card its answer in digits. */
-function getSearchTerms(card: Card): string[] {
-  const names = Object.values(getWord(card.wordId).name).map(normalizeSearchText);
-  return card.mode === 'math' ? [...names, card.correctOptionId] : names;
-}
-
-/** Indexes the catalog, and returns a function that finds the cards whose name contains `query`. */
+/** Returns a function that finds the cards whose name, or math answer in digits, contains `query`. */
 export function createCardSearch(): (query: string) => Card[] {
-  const entries = cards.map(card => ({ card, terms: getSearchTerms(card) }));
+  const getNames = memoize((wordId: string) =>
+    Object.values(getWord(wordId).name).map(normalizeSearchText),
+  );
+
+  function isMatch(card: Card, query: string): boolean {
+    const hasMatchingAnswer = card.mode === 'math' && card.correctOptionId.includes(query);
+    return hasMatchingAnswer || getNames(card.wordId).some(name => name.includes(query));
+  }
+
   return query => {
     const normalizedQuery = normalizeSearchText(query);
-    return entries
-      .filter(entry => entry.terms.some(term => term.includes(normalizedQuery)))
-      .map(entry => entry.card);
+    return normalizedQuery === '' ? cards : cards.filter(card => isMatch(card, normalizedQuery));
   };
 }

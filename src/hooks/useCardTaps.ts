@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { durationsMs } from '../config/durations';
 import { useAppRuntime } from '../state/appRuntimeContext';
 import { saveWrongTap } from '../state/recordActions';
@@ -17,7 +19,7 @@ export interface CardTaps {
   tapOption: (optionId: string) => void;
 }
 
-/** Returns the tap handlers of the current card. Each calls the player synchronously. */
+/** Returns stable tap handlers for the current card. Each calls the player synchronously. */
 export function useCardTaps(
   { visit, completeCurrentCard, showPendingReward }: SectionPlay,
   playSequence: ScreenAudio['playSequence'],
@@ -50,39 +52,42 @@ export function useCardTaps(
     saveWrongTap(recordStore, card.id);
   }
 
-  return {
-    tapPicture() {
-      if (card.mode !== 'listen' || !isAcceptingTaps()) {
-        return;
-      }
-      playSequence(getListenSequence(card, recordStore.getState()), () => {
-        completeCurrentCard();
-        showPendingReward();
-        handlePlaybackEnd();
-      });
-      dispatchEvent({ type: 'pictureTapped' });
-    },
+  const tapPicture = useLatestCallback(() => {
+    if (card.mode !== 'listen' || !isAcceptingTaps()) {
+      return;
+    }
+    playSequence(getListenSequence(card, recordStore.getState()), () => {
+      completeCurrentCard();
+      showPendingReward();
+      handlePlaybackEnd();
+    });
+    dispatchEvent({ type: 'pictureTapped' });
+  });
 
-    tapObject(objectIndex) {
-      if (!isAcceptingTaps()) {
-        return;
-      }
-      dispatchEvent({ type: 'objectTapped', objectIndex });
-      const count = sessionStore.getState().countedIndexes.indexOf(objectIndex) + 1;
-      playSequence(getCountSequence(count, recordStore.getState()));
-    },
+  const tapObject = useLatestCallback((objectIndex: number) => {
+    if (!isAcceptingTaps()) {
+      return;
+    }
+    dispatchEvent({ type: 'objectTapped', objectIndex });
+    const count = sessionStore.getState().countedIndexes.indexOf(objectIndex) + 1;
+    playSequence(getCountSequence(count, recordStore.getState()));
+  });
 
-    beginOptionTouch: touchArbiter.beginTouch,
+  const beginOptionTouch = useLatestCallback(touchArbiter.beginTouch);
 
-    tapOption(optionId) {
-      if (!isAcceptingTaps() || !touchArbiter.claimAttempt(optionId)) {
-        return;
-      }
-      if (optionId === card.correctOptionId) {
-        handleCorrectOption();
-      } else {
-        handleWrongOption(optionId);
-      }
-    },
-  };
+  const tapOption = useLatestCallback((optionId: string) => {
+    if (!isAcceptingTaps() || !touchArbiter.claimAttempt(optionId)) {
+      return;
+    }
+    if (optionId === card.correctOptionId) {
+      handleCorrectOption();
+    } else {
+      handleWrongOption(optionId);
+    }
+  });
+
+  return useMemo(
+    () => ({ tapPicture, tapObject, beginOptionTouch, tapOption }),
+    [tapPicture, tapObject, beginOptionTouch, tapOption],
+  );
 }

@@ -1,5 +1,5 @@
 import { shuffle } from 'es-toolkit/array';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { bandThemes } from '../../config/bandThemes';
 import { getSectionCards } from '../../content/lookup';
 import type { Section } from '../../content/types';
@@ -36,19 +36,25 @@ export function CardPager({
     getSectionCards(section.id).map(card => ({ card, optionIds: shuffle(card.options) })),
   );
 
+  // The previous card keeps its state, and so does not re-render, until the current one is shown.
+  const currentState = useMemo(() => ({ cardIndex, session }), [cardIndex, session]);
+  const previousState = useDeferredValue(currentState);
+
   function renderPage(pageIndex: number): ReactElement | null {
     const page = pages[pageIndex];
     if (page === undefined || pageIndex >= accessibleCount) {
       return null;
     }
-    const isCurrent = pageIndex === cardIndex;
+    const state = [currentState, previousState].find(
+      candidate => candidate.cardIndex === pageIndex,
+    );
     return (
       <CardView
         {...page}
         {...cardSize}
         theme={bandThemes[section.bandId]}
-        session={isCurrent ? session : INITIAL_CARD_SESSION}
-        taps={isCurrent ? taps : null}
+        session={state?.session ?? INITIAL_CARD_SESSION}
+        taps={state ? taps : null}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { tukiImages, type TukiPose } from '../../content/interfaceImages';
 import { useIsPlaying } from '../../hooks/useIsPlaying';
@@ -12,8 +12,7 @@ interface TukiImageProps {
   size: number;
 }
 
-/** Tuki as the narrator, who bobs while speech plays. */
-export function TukiImage({ pose, size }: TukiImageProps): ReactElement {
+function TukiImageView({ pose, size }: TukiImageProps): ReactElement {
   const isSpeaking = useIsPlaying('speech');
   const bob = useLoopProgress({
     durationMs: BOB_DURATION_MS,
@@ -29,3 +28,6 @@ export function TukiImage({ pose, size }: TukiImageProps): ReactElement {
     </Animated.View>
   );
 }
+
+/** Tuki as the narrator, who bobs while speech plays. */
+export const TukiImage = memo(TukiImageView);

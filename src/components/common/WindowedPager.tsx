@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNativeViews } from '../../services/nativeViewsContext';
 import { layoutStyles } from './layoutStyles';
@@ -21,6 +21,10 @@ export function WindowedPager({
 }: WindowedPagerProps): ReactElement {
   const { Pager } = useNativeViews();
   const deferredIndex = useDeferredValue<number | null>(pageIndex, null);
+  const emptyPages = useMemo(
+    () => range(pageCount).map(index => <View key={index} collapsable={false} />),
+    [pageCount],
+  );
 
   function isMounted(index: number): boolean {
     if (deferredIndex === null || Math.abs(pageIndex - deferredIndex) > 1) {
@@ -35,18 +39,25 @@ export function WindowedPager({
     }
   }
 
+  function renderMountedPage(index: number): ReactElement {
+    const isNeighbor = index !== pageIndex;
+    return (
+      <View
+        key={index}
+        collapsable={false}
+        aria-hidden={isNeighbor}
+        style={[layoutStyles.centeredFill, isNeighbor && styles.inactive]}
+      >
+        {renderPage(index)}
+      </View>
+    );
+  }
+
   return (
     <Pager key={pageCount} pageIndex={pageIndex} onPageSelected={handlePageSelected}>
-      {range(pageCount).map(index => (
-        <View
-          key={index}
-          collapsable={false}
-          aria-hidden={index !== pageIndex}
-          style={[layoutStyles.centeredFill, index !== pageIndex && styles.inactive]}
-        >
-          {isMounted(index) && renderPage(index)}
-        </View>
-      ))}
+      {emptyPages.map((emptyPage, index) =>
+        isMounted(index) ? renderMountedPage(index) : emptyPage,
+      )}
     </Pager>
   );
 }
