@@ -87,10 +87,12 @@ runCommand(async () => {
       async function runCapture({ query = '', run }: Capture): Promise<string[]> {
         const page = await browser.newPage({ baseURL, viewport, permissions: ['microphone'] });
         const imagePaths: string[] = [];
-        await page.goto(`/?language=${language}&${query}`, { waitUntil: 'networkidle' });
+        await page.goto(`/?language=${language}&${query}`);
+        await page.getByRole('button').first().waitFor();
         await run(page, async (name, settleMs = SETTLE_MS) => {
           const imagePath = path.join(directory, `${name}.png`);
           await page.waitForTimeout(settleMs);
+          await page.waitForFunction(() => [...document.images].every(image => image.complete));
           await page.screenshot({ path: imagePath });
           imagePaths.push(imagePath);
         });
