@@ -15,6 +15,7 @@ import { RoundButton } from '../common/RoundButton';
 import { TukiImage } from '../common/TukiImage';
 
 const MAX_BAR_WIDTH = 520;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface PromptBarProps {
   card: Card;
@@ -46,7 +47,8 @@ function getBubbleText(
   if ('explanation' in card) {
     return getText(card.explanation.text);
   }
-  return `${getText(getWord(card.wordId).name)}! ${getText(session.praise.text)}`;
+  const praiseText = getText(session.praise.text).replaceAll(' ', NO_BREAK_SPACE);
+  return `${getText(getWord(card.wordId).name)}! ${praiseText}`;
 }
 
 /** Tuki, with a speech bubble that holds the current line and the replay button. */
